@@ -1,0 +1,5 @@
+import type { Waypoint } from '../../domain/track';
+
+export interface PlaceSearch {
+  search(query: string): Promise<Waypoint[]>;
+}
