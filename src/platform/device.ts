@@ -36,12 +36,14 @@ function onFrontChange(listener: (isInFront: boolean) => void): void {
   if (Platform.OS === 'android') AppState.addEventListener('focus', () => listener(isInFront()));
 }
 
+/**
+ * Android flags the window only when the lock is first taken, and the window may be a new one, so
+ * the lock is always released first. Both calls throw when there is no activity to keep on.
+ */
 async function keepScreenOn(isOn: boolean): Promise<void> {
-  try {
-    // Android flags the window only when the lock is first taken, and the window may be a new one.
-    await deactivateKeepAwake(SCREEN_LOCK);
-    if (isOn) await activateKeepAwakeAsync(SCREEN_LOCK);
-  } catch {
-    // Android throws when it has no activity, and then there is no screen to keep on.
-  }
+  // Native code runs them in order. Sent together, no other call can come between them.
+  await Promise.allSettled([
+    deactivateKeepAwake(SCREEN_LOCK),
+    isOn && activateKeepAwakeAsync(SCREEN_LOCK),
+  ]);
 }

@@ -12,20 +12,20 @@ type Feed = 'watch' | 'task';
  */
 export function cleanFixes(locations: LocationObject[], feed: Feed): Fix[] {
   return locations
-    .map((location) => toFix(location, feed))
-    .filter((fix) => fix.accuracyM > 0)
+    .flatMap((location) => toFix(location, feed) ?? [])
     .sort((a, b) => a.epochMs - b.epochMs)
     .filter((fix, index, sorted) => fix.epochMs !== sorted[index - 1]?.epochMs);
 }
 
-function toFix({ coords, timestamp }: LocationObject, feed: Feed): Fix {
+function toFix({ coords, timestamp }: LocationObject, feed: Feed): Fix | null {
+  if (coords.accuracy === null || coords.accuracy <= 0) return null;
   const lacksCourse = Platform.OS === 'android' && coords.heading === 0;
   return {
     // iOS gives fractions of a millisecond.
     epochMs: Math.round(timestamp),
     lat: coords.latitude,
     lon: coords.longitude,
-    accuracyM: coords.accuracy ?? 0,
+    accuracyM: coords.accuracy,
     altM: seaLevelAltitudeM(coords, feed),
     // Android's zero may be a standstill or no reading; the ride logic asks the positions which.
     speedMs: unlessNegative(coords.speed),
