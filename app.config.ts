@@ -3,9 +3,10 @@ import { version } from './package.json';
 
 const APP_ID = 'app.velotrend';
 
-/** The night page and the navy of src/theme/tokens.ts, which Expo's config loader cannot import. */
+/** Colours of src/theme/tokens.ts, which Expo's config loader cannot import. */
 const NIGHT = '#0E1524';
 const NAVY = '#172033';
+const BLUE = '#2F59D6';
 
 const LOCATION_REASON =
   'Velotrend uses your precise location to show your speed, distance and elevation, and to record your ride while the screen is locked.';
@@ -21,6 +22,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  primaryColor: BLUE,
   // The scheme follows the sun, which the system cannot know at launch. Starting dark in both of
   // its modes means that a night start never flashes white.
   backgroundColor: NIGHT,
