@@ -1,0 +1,79 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createQueue } from '../lib/queue';
+import type { Notices } from './notices';
+import type { Device } from './ports/device';
+import type { LocationAccess, LocationMode, LocationSource } from './ports/location';
+import type { LiveState } from './recorder/types';
+
+export interface LocationStatus {
+  /** Null until the system has answered. */
+  access: LocationAccess | null;
+  /** Access is granted, yet the system would not start. */
+  isRefused: boolean;
+}
+
+export interface LocationControl {
+  store: StoreApi<LocationStatus>;
+  /** Re-checks access, and runs location only while the app is in front or a ride is open. */
+  reconcile(): Promise<void>;
+  request(): Promise<void>;
+  openSettings(): Promise<void>;
+}
+
+interface Needs {
+  location: LocationSource;
+  device: Device;
+  notices: Notices;
+  live: StoreApi<LiveState>;
+}
+
+export function createLocationControl({ location, device, notices, live }: Needs): LocationControl {
+  const enqueue = createQueue();
+  const store = createStore<LocationStatus>(() => ({ access: null, isRefused: false }));
+  // Null when unknown: a registration outlives the process, and lapses when access does.
+  let runningMode: LocationMode | null = null;
+
+  function wantedMode(isGranted: boolean): LocationMode {
+    if (live.getState().phase !== 'idle') return 'ride';
+    return isGranted && device.isInFront() ? 'display' : 'off';
+  }
+
+  async function applyMode(isGranted: boolean): Promise<void> {
+    const mode = wantedMode(isGranted);
+    if (mode === 'ride' && !isGranted) runningMode = null;
+    // Android starts a foreground service only from the front.
+    const canApply = mode === 'off' || (isGranted && device.isInFront());
+    if (mode === runningMode || !canApply) return;
+    runningMode = null;
+    await location.setMode(mode);
+    runningMode = mode;
+  }
+
+  function settle(findAccess: () => Promise<LocationAccess>): Promise<void> {
+    return enqueue(async () => {
+      try {
+        const access = await findAccess();
+        store.setState({ access });
+        await applyMode(access === 'granted');
+        store.setState({ isRefused: false });
+      } catch {
+        store.setState({ isRefused: true });
+      }
+    });
+  }
+
+  // Location may have been switched off and on meanwhile, which silently ends a subscription.
+  device.onFrontChange((isInFront) => {
+    if (isInFront) runningMode = null;
+  });
+
+  return {
+    store,
+    reconcile: () => settle(() => location.checkAccess()),
+    request: () => settle(() => location.requestAccess()),
+    openSettings: () =>
+      location
+        .openSettings(store.getState().access ?? 'denied')
+        .catch((error) => notices.fail(error, 'settings-not-opened')),
+  };
+}

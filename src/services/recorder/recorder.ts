@@ -1,0 +1,191 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import {
+  checkpointOf,
+  createRide,
+  interruptRide,
+  pauseRide,
+  readRide,
+  resumeRide,
+  startRide,
+  stepRide,
+  stopRide,
+  type Ride,
+} from '../../domain/ride/ride';
+import type { Fix, RideRules } from '../../domain/ride/types';
+import type { RidePoint } from '../../domain/track';
+import { createQueue } from '../../lib/queue';
+import type { PlayBeep } from '../beeps';
+import type { Changes } from '../changes';
+import type { Database } from '../db/database';
+import type { Notices } from '../notices';
+import type { Clock, Device } from '../ports/device';
+import { findOpenRide } from './findOpenRide';
+import { createRideFeed } from './rideFeed';
+import { newRideTrack, openRideLog, type RideLog } from './rideLog';
+import { createSilenceWatch } from './silenceWatch';
+import type { LiveState, Recorder, StopOutcome } from './types';
+
+/** After this long with no stored fix, a relaunched process counts the wait as dead time. */
+const DEAD_TIME_MS = 60_000;
+
+/** A screen this soon after launch means that the rider opened the app, though a fix came first. */
+const COLD_START_MS = 10_000;
+
+const MIN_POINTS_TO_SAVE = 2;
+
+interface Needs {
+  database: Database;
+  clock: Clock;
+  device: Device;
+  changes: Changes;
+  notices: Notices;
+  playBeep: PlayBeep;
+  rules(): RideRules;
+}
+
+export function createRecorder(needs: Needs): Recorder {
+  const { database, clock, device, changes, notices, playBeep, rules } = needs;
+  const enqueue = createQueue();
+  const feed = createRideFeed(database);
+  const silence = createSilenceWatch(device, clock);
+  let ride = createRide();
+  let log: RideLog | null = null;
+  let restored: { atEpochMs: number; lastStoredEpochMs: number; hasCarriedOn: boolean } | null =
+    null;
+
+  const live = createStore<LiveState>(() => ({
+    ...readRide(ride, rules(), clock.now()),
+    startedAt: null,
+    isRecovered: false,
+    isWriteFailing: false,
+    silenceS: null,
+  }));
+
+  function publish(flags?: Partial<LiveState>): void {
+    const figures = readRide(ride, rules(), clock.now());
+    const { position } = live.getState();
+    live.setState({
+      ...figures,
+      // The same object while nothing moved, so that a tick of the clock redraws no map.
+      position: shallow(position, figures.position) ? position : figures.position,
+      startedAt: log?.written().startedAt ?? null,
+      silenceS: silence.longestS(),
+      ...flags,
+    });
+  }
+
+  async function commit(): Promise<void> {
+    if (!log || ride.phase === 'idle') return;
+    const isWriteFailing = await log
+      .commit(ride.phase, live.getState().totals, checkpointOf(ride, clock.now()))
+      .then(
+        () => false,
+        () => true,
+      );
+    if (isWriteFailing !== live.getState().isWriteFailing) live.setState({ isWriteFailing });
+  }
+
+  function enter(next: Ride, flags?: Partial<LiveState>): Promise<void> {
+    ride = next;
+    silence.expectFrom(ride.phase === 'recording' ? clock.now() : null);
+    publish(flags);
+    return commit();
+  }
+
+  /** The first new fix after a launch with no screen decides whether the wait was dead time. */
+  function carryOn({ epochMs }: Fix): void {
+    if (!restored || restored.hasCarriedOn || epochMs <= restored.lastStoredEpochMs) return;
+    restored.hasCarriedOn = true;
+    const wasDead = epochMs - restored.lastStoredEpochMs > DEAD_TIME_MS;
+    if (wasDead && ride.phase === 'recording') ride = resumeRide(interruptRide(ride), epochMs);
+  }
+
+  async function take(fixes: readonly Fix[]): Promise<void> {
+    const nowMs = clock.now();
+    const points: RidePoint[] = [];
+    for (const fix of [...fixes].sort((a, b) => a.epochMs - b.epochMs)) {
+      carryOn(fix);
+      silence.hear(Math.min(fix.epochMs, nowMs));
+      const step = stepRide(ride, fix, rules(), nowMs);
+      ride = step.ride;
+      if (step.point) points.push(step.point);
+      log?.add(step);
+      step.beeps.forEach((beep) => playBeep(beep));
+    }
+    feed.add(points);
+    publish();
+    const hasNews = ride.phase === 'recording' || live.getState().isWriteFailing;
+    if (hasNews && log?.isWriteDue()) await commit();
+  }
+
+  async function start(): Promise<void> {
+    if (log) return;
+    const nowMs = clock.now();
+    log = openRideLog(database, newRideTrack(new Date(nowMs)));
+    feed.clear();
+    silence.forget();
+    await enter(startRide(ride, nowMs));
+  }
+
+  async function stop(): Promise<StopOutcome> {
+    const closing = log;
+    if (!closing) return { kind: 'no-ride' };
+    const nowMs = clock.now();
+    const stopped = stopRide(ride, nowMs);
+    const isKept = closing.written().pointCount + closing.unwritten().length >= MIN_POINTS_TO_SAVE;
+    try {
+      await (isKept ? closing.save(readRide(stopped, rules(), nowMs).totals) : closing.discard());
+    } catch {
+      await enter(pauseRide(ride, nowMs));
+      return { kind: 'not-saved' };
+    }
+    log = null;
+    await enter(stopped, { isRecovered: false, isWriteFailing: false });
+    changes.announce('tracks', 'calories');
+    if (isKept) return { kind: 'saved', track: closing.written() };
+    feed.clear();
+    return { kind: 'discarded' };
+  }
+
+  async function restore(): Promise<void> {
+    const found = await database.read(findOpenRide);
+    if (!found) return;
+    const { lastStoredEpochMs } = found;
+    ride = found.ride;
+    log = openRideLog(database, found.track);
+    restored = { atEpochMs: clock.now(), lastStoredEpochMs, hasCarriedOn: false };
+    if (ride.phase === 'recording') silence.expectFrom(lastStoredEpochMs);
+    feed.suspend();
+    publish();
+  }
+
+  async function meetRider(): Promise<void> {
+    if (!restored || !log) return;
+    const { hasCarriedOn, atEpochMs } = restored;
+    restored = null;
+    feed.replay(log).catch((error) => notices.fail(error, 'not-loaded'));
+    if (hasCarriedOn && clock.now() - atEpochMs > COLD_START_MS) return;
+    silence.forget();
+    const held = hasCarriedOn ? pauseRide(ride, clock.now()) : interruptRide(ride);
+    await enter(held, { isRecovered: true });
+  }
+
+  return {
+    live,
+    observe: feed.observe,
+    restore: () => enqueue(restore),
+    meetRider: () => enqueue(meetRider),
+    take: (fixes) => enqueue(() => take(fixes)),
+    start: () => enqueue(start),
+    pause: () => enqueue(() => enter(pauseRide(ride, clock.now()))),
+    resume: () => enqueue(() => enter(resumeRide(ride, clock.now()), { isRecovered: false })),
+    stop: () => enqueue(stop),
+    retryWrite: () => enqueue(commit),
+    refresh: () => publish(),
+    dismissSilence() {
+      silence.forget();
+      publish();
+    },
+  };
+}
