@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import type { ColorName } from '../../theme/tokens';
+import { MAX_TEXT_SCALE, ThemedText } from './ThemedText';
+
+interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  label: string;
+  hint?: string;
+  /** Takes the hint's place. */
+  error?: string | null;
+}
+
+export function TextField({ label, hint, error, ...input }: Props): ReactNode {
+  const { theme } = useUnistyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const restingEdge = isFocused ? 'accent' : 'hairline';
+  return (
+    <View style={styles.field}>
+      <ThemedText size="label" medium aria-hidden>
+        {label}
+      </ThemedText>
+      <TextInput
+        aria-label={label}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        placeholderTextColor={theme.colors.quiet}
+        keyboardAppearance={theme.scheme === 'night' ? 'dark' : 'light'}
+        returnKeyType="done"
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.input(error ? 'falling' : restingEdge)}
+        {...input}
+      />
+      {!!(error || hint) && (
+        <ThemedText
+          size="label"
+          color={error ? 'falling' : 'quiet'}
+          role={error ? 'alert' : undefined}
+        >
+          {error || hint}
+        </ThemedText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  field: { gap: theme.space.sm },
+  input: (edge: ColorName) => ({
+    minHeight: theme.size.button,
+    paddingHorizontal: theme.space.lg,
+    borderRadius: theme.radius.control,
+    borderWidth: 1.5,
+    borderColor: theme.colors[edge],
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    backgroundColor: theme.colors.field,
+    color: theme.colors.text,
+    fontFamily: theme.fontFamily.regular,
+    fontSize: theme.fontSize.body,
+  }),
+}));

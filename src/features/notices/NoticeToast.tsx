@@ -1,0 +1,78 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+import { useStore } from 'zustand';
+import { Icon } from '../../components/ui/Icon';
+import { useGlide } from '../../components/ui/motion';
+import { ThemedText } from '../../components/ui/ThemedText';
+import { useServices } from '../../hooks/useServices';
+import type { Notice } from '../../services/notices';
+
+const GLANCE_MS = 2000;
+const READING_MS_PER_LETTER = 50;
+
+export function NoticeToast(): ReactNode {
+  const { notices } = useServices();
+  const notice = useStore(notices.store, (state) => state.notice);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!notice) return undefined;
+    const words = [notice.title, notice.advice].filter(Boolean).join('. ');
+    AccessibilityInfo.announceForAccessibility(words);
+    const timer = setTimeout(notices.dismiss, GLANCE_MS + words.length * READING_MS_PER_LETTER);
+    return () => clearTimeout(timer);
+  }, [notice, notices]);
+
+  return (
+    <View role="status" style={styles.perch(insets.top)}>
+      {notice && <Toast {...notice} />}
+    </View>
+  );
+}
+
+function Toast({ title, advice, isFailure }: Notice): ReactNode {
+  const opacity = useGlide(1, 0);
+  return (
+    <Animated.View style={{ opacity }}>
+      <View style={styles.toast(isFailure)}>
+        {isFailure && <Icon name="alert-circle" size={20} color="onFill" />}
+        <View style={styles.words}>
+          <ThemedText medium color="onFill" numberOfLines={2}>
+            {title}
+          </ThemedText>
+          {!!advice && (
+            <ThemedText size="label" color="onFill">
+              {advice}
+            </ThemedText>
+          )}
+        </View>
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  perch: (insetTop: number) => ({
+    position: 'absolute',
+    top: insetTop + theme.space.sm,
+    left: theme.space.lg,
+    right: theme.space.lg,
+    // Taps go through, so that a notice never stands between the rider and a control.
+    pointerEvents: 'none',
+  }),
+  toast: (isFailure: boolean) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.md,
+    minHeight: theme.size.target,
+    paddingHorizontal: theme.space.lg,
+    paddingVertical: theme.space.sm,
+    borderRadius: theme.radius.card,
+    borderWidth: 1,
+    borderColor: theme.colors.outline,
+    backgroundColor: isFailure ? theme.colors.dangerFill : theme.colors.navy,
+  }),
+  words: { flex: 1 },
+}));
