@@ -2,6 +2,7 @@
 import { chromium } from '@playwright/test';
 import path from 'node:path';
 import { THEMES } from '../../src/theme/tokens';
+import { chromiumLaunchOptions } from '../browser/chromium';
 
 const { accentRing: BLUE, onFill: WHITE } = THEMES.day.colors;
 const { field: NAVY_TOP, page: NAVY_BOTTOM } = THEMES.night.colors;
@@ -48,7 +49,7 @@ const PICTURES = [
 ];
 
 async function main(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(chromiumLaunchOptions());
   const page = await browser.newPage();
   for (const { name, sizePx, drawing } of PICTURES) {
     await page.setViewportSize({ width: sizePx, height: sizePx });
@@ -61,4 +62,4 @@ async function main(): Promise<void> {
   await browser.close();
 }
 
-main();
+void main();

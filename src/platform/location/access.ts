@@ -13,8 +13,8 @@ const NOTIFICATION_PERMISSION_API_LEVEL = 33;
 
 export async function checkAccess(): Promise<LocationAccess> {
   const permission = await getForegroundPermissionsAsync();
-  // The first check is made behind the splash, so the first fix finds the grid ready.
-  if (permission.granted) loadGeoid();
+  // The first check is made behind the splash. On a first start the prompt is better cover still.
+  if (permission.status !== 'undetermined') loadGeoid();
   return accessWith(permission);
 }
 

@@ -4,7 +4,7 @@ import type { Fix } from '../../domain/ride/types';
 import { loadGeoid } from './geoid';
 
 /** The two ways in which expo-location delivers. */
-type Feed = 'watch' | 'task';
+export type Feed = 'watch' | 'task';
 
 /**
  * Turns a delivery into fixes in time order, one for each instant. expo-location passes on what

@@ -11,11 +11,10 @@ import {
   type LocationTaskOptions,
 } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { AppState } from 'react-native';
 import type { FixConsumer, LocationMode, LocationSource } from '../../services/ports/location';
 import { THEMES } from '../../theme/tokens';
 import { askToNotify, checkAccess, openSettings, requestAccess } from './access';
-import { cleanFixes } from './cleanFixes';
+import { cleanFixes, type Feed } from './cleanFixes';
 
 /** The system remembers this name across restarts and updates, so it must not change. */
 const RIDE_TASK = 'velotrend-ride';
@@ -43,7 +42,7 @@ const TASK_OPTIONS: LocationTaskOptions = {
   },
 };
 
-export interface PhoneLocation extends LocationSource {
+interface PhoneLocation extends LocationSource {
   /** Call while the entry module runs: a delivery that finds no task unregisters it. */
   defineRideTask(): void;
 }
@@ -54,24 +53,14 @@ export function createPhoneLocation(): PhoneLocation {
   let mode: LocationMode = 'off';
   let hasAskedToNotify = false;
 
-  async function deliver(...delivery: Parameters<typeof cleanFixes>): Promise<void> {
-    const fixes = cleanFixes(...delivery);
+  async function deliver(locations: LocationObject[], feed: Feed): Promise<void> {
+    const fixes = cleanFixes(locations, feed);
     if (fixes.length > 0) await consumer?.(fixes);
   }
 
   function stopWatch(): void {
     watch?.remove();
     watch = null;
-  }
-
-  async function startTask(): Promise<void> {
-    // Android refuses any start from the background, even of a task that is running. In front a
-    // repeat is wanted: it subscribes again after location was switched off.
-    const isBehind = AppState.currentState === 'background';
-    if (isBehind && (await hasStartedLocationUpdatesAsync(RIDE_TASK))) return;
-    await startLocationUpdatesAsync(RIDE_TASK, TASK_OPTIONS);
-    // The ride neither waits for the answer nor depends on it.
-    revealNotification().catch(() => {});
   }
 
   async function revealNotification(): Promise<void> {
@@ -92,9 +81,12 @@ export function createPhoneLocation(): PhoneLocation {
   async function setMode(next: LocationMode): Promise<void> {
     mode = next;
     if (next === 'ride') {
-      // In this order the receiver never loses its satellites.
-      await startTask();
+      // A repeat is not skipped: it subscribes again after location was switched off.
+      await startLocationUpdatesAsync(RIDE_TASK, TASK_OPTIONS);
+      // Only now, so that the receiver never loses its satellites.
       stopWatch();
+      // The ride neither waits for the answer nor depends on it.
+      revealNotification().catch(() => undefined);
       return;
     }
     // An iOS watch ends for good at its first error, so a repeat replaces it.
