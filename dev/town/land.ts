@@ -1,5 +1,12 @@
 import { blocksApart, RIVER_COLUMN, type Spot } from './plan';
 
+export const SETTLEMENTS: { name: string; centre: Spot; radiusBlocks: number }[] = [
+  { name: 'Alderford', centre: [0, 0], radiusBlocks: 11.4 },
+  { name: 'Millbrook', centre: [2, 30], radiusBlocks: 3.2 },
+  { name: 'Thornby', centre: [26, -7], radiusBlocks: 2.4 },
+  { name: 'Saltcote', centre: [7, -24], radiusBlocks: 2.2 },
+];
+
 export interface Park {
   name: string;
   southWest: Spot;

@@ -23,8 +23,8 @@ const STOP_LINE_BLOCKS = 0.11;
 const SLOPE_EFFECT = 7;
 
 /** A ride along streets as a phone would record it, one fix a second from time zero. */
-export function pedal(corners: readonly Spot[], cruiseMs: number, seed: number): RecordedFix[] {
-  const chance = seededChance(seed);
+export function pedal(corners: readonly Spot[], cruiseMs: number): RecordedFix[] {
+  const chance = seededChance(cruiseMs);
   const [east, north, height, speed, accuracy] = [
     drift(chance, 1.4, 25),
     drift(chance, 1.4, 25),

@@ -64,3 +64,15 @@ export function trace(corners: readonly Spot[], stepBlocks = 0.25): Spot[] {
     return Array.from({ length: steps }, (_, step) => between(corner, next, step / steps));
   });
 }
+
+/** Both ends included. */
+export function range(from: number, to: number, step = 1): number[] {
+  return Array.from(
+    { length: Math.floor((to - from) / step) + 1 },
+    (_, index) => from + index * step,
+  );
+}
+
+export function grid(columns: number[], rows: number[]): Spot[] {
+  return columns.flatMap((column) => rows.map((row): Spot => [column, row]));
+}

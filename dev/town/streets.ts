@@ -38,7 +38,7 @@ export function rowName(row: number): string | undefined {
 export const AVENUES: { name: string; corners: Spot[] }[] = [
   { name: 'Victoria Avenue', corners: [[4, 0], [12, 8], [19, 12], [30, 15], [60, 28]] },
   { name: 'Old Coach Road', corners: [[-7, 0], [-12, -5], [-18, -9], [-30, -12], [-60, -25]] },
-  { name: 'Millbrook Road', corners: [[0, 8], [0, 16], [2, 24], [3, 36], [3, 60]] },
+  { name: 'Millbrook Road', corners: [[0, 8], [0, 90]] },
   { name: 'Coast Road', corners: [[4, -8], [4, -15], [7, -24], [12, -36], [16, -60]] },
   { name: 'Thornby Road', corners: [[8, -4], [16, -4], [26, -7], [60, -12]] },
   { name: 'Heath Road', corners: [[-7, 5], [-15, 5], [-25, 9], [-60, 18]] },
@@ -46,7 +46,7 @@ export const AVENUES: { name: string; corners: Spot[] }[] = [
 
 // prettier-ignore
 export const RAILWAY: Spot[] = [
-  [22, -60], [10, -24], [6.5, -15], [5.5, -10], [5.5, 12], [5, 24], [4.5, 60],
+  [22, -60], [10, -24], [6.5, -15], [5.5, -10], [5.5, 12], [4.5, 24], [4.5, 90],
 ];
 
 /** Beacon Road runs under Beacon Hill, where no fix arrives. */

@@ -1,0 +1,54 @@
+import '../src/theme/register';
+import { registerRootComponent } from 'expo';
+import { App } from '../src/app/App';
+import { createServices } from '../src/app/createServices';
+import { PlainSurface } from '../src/components/map/PlainSurface';
+import { addSamples } from './samples/addSamples';
+import { recall, remember } from './simulator/memory';
+import { takeSettings } from './simulator/options';
+import { createSimulator, showInAddress } from './simulator/state';
+import { showSimulator } from './simulator/ui/showSimulator';
+import { runWorld } from './simulator/world';
+import { createSimulatedPorts } from './standIns/ports';
+import { SimulatedSafeArea } from './standIns/SimulatedSafeArea';
+import { claimStorage, eraseStorage } from './standIns/storage';
+
+async function start(): Promise<void> {
+  await claimStorage(() => say('Velotrend is open in another tab. Close it to carry on here.'));
+
+  const params = new URLSearchParams(location.search);
+  const settings = takeSettings(params);
+  const simulator = createSimulator(params);
+  const ports = createSimulatedPorts(simulator, params.get('clock'));
+  const services = createServices(ports);
+
+  const isFramed = window !== window.parent;
+  const hasNotch = params.has('notch') ? params.get('notch') === '1' : isFramed;
+  showInAddress(params);
+  showSimulator(simulator, { hasNotch, hasHandle: !isFramed && params.get('panel') !== '0' });
+
+  if (!recall('isInstalled')) {
+    await eraseStorage();
+    remember('rider', null);
+    if (simulator.getState().data === 'sample') await addSamples(services);
+    remember('isInstalled', true);
+  }
+  if (Object.keys(settings).length > 0) await services.settings.update(settings);
+
+  registerRootComponent(() => (
+    <SimulatedSafeArea hasNotch={hasNotch}>
+      <App services={services} MapSurface={PlainSurface} />
+    </SimulatedSafeArea>
+  ));
+  void runWorld(simulator, ports.location.receive, services.recorder);
+}
+
+/** Speaks in the place of the app, before it has started. */
+function say(message: string): void {
+  document.querySelector('.starting')?.replaceChildren(message);
+}
+
+start().catch((error: Error) => {
+  say(error.message);
+  console.error(error);
+});

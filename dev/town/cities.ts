@@ -1,0 +1,22 @@
+// prettier-ignore
+export const WORLD_CITIES: [name: string, country: string, lat: number, lon: number][] = [
+  ['Amsterdam', 'Netherlands', 52.37, 4.9], ['Athens', 'Greece', 37.98, 23.73],
+  ['Auckland', 'New Zealand', -36.85, 174.76], ['Bangkok', 'Thailand', 13.75, 100.5],
+  ['Barcelona', 'Spain', 41.39, 2.17], ['Beijing', 'China', 39.9, 116.4],
+  ['Berlin', 'Germany', 52.52, 13.4], ['Bogotá', 'Colombia', 4.65, -74.08],
+  ['Buenos Aires', 'Argentina', -34.6, -58.38], ['Cairo', 'Egypt', 30.04, 31.24],
+  ['Cape Town', 'South Africa', -33.93, 18.42], ['Chicago', 'United States', 41.88, -87.63],
+  ['Copenhagen', 'Denmark', 55.68, 12.57], ['Delhi', 'India', 28.65, 77.23],
+  ['Dublin', 'Ireland', 53.35, -6.26], ['Istanbul', 'Türkiye', 41.01, 28.98],
+  ['Lisbon', 'Portugal', 38.72, -9.14], ['Łódź', 'Poland', 51.77, 19.46],
+  ['London', 'United Kingdom', 51.51, -0.13], ['Los Angeles', 'United States', 34.05, -118.24],
+  ['Madrid', 'Spain', 40.42, -3.7], ['Mexico City', 'Mexico', 19.43, -99.13],
+  ['Montréal', 'Canada', 45.5, -73.57], ['Nairobi', 'Kenya', -1.29, 36.82],
+  ['New York', 'United States', 40.71, -74.01], ['Paris', 'France', 48.86, 2.35],
+  ['Rome', 'Italy', 41.89, 12.48], ['San Francisco', 'United States', 37.78, -122.42],
+  ['São Paulo', 'Brazil', -23.55, -46.63], ['Seoul', 'South Korea', 37.57, 126.98],
+  ['Singapore', 'Singapore', 1.29, 103.85], ['Suva', 'Fiji', -18.14, 178.44],
+  ['Sydney', 'Australia', -33.87, 151.21], ['Tokyo', 'Japan', 35.68, 139.76],
+  ['Toronto', 'Canada', 43.65, -79.38], ['Tromsø', 'Norway', 69.65, 18.96],
+  ['Vienna', 'Austria', 48.21, 16.37], ['Zürich', 'Switzerland', 47.37, 8.54],
+];
