@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { LineChart, type lineDataItem } from 'react-native-gifted-charts';
+import { useUnistyles } from 'react-native-unistyles';
+import type { ChartPoint } from '../../domain/chart/peakSummary';
+import { clamp } from '../../domain/numbers';
+import { PLOT_MARGIN, type ChartLayout } from './chartLayout';
+
+/**
+ * The library ends the shaded area where its first series would end if evenly spaced, and gives
+ * each point of that series three label views. So the first series is the bare foot of the chart.
+ */
+const FOOT: lineDataItem[] = [{ value: 0 }, { value: 0, spacing: 0 }];
+
+interface Props {
+  points: readonly ChartPoint[];
+  breaks: number[];
+  layout: ChartLayout;
+  lineWidth: number;
+}
+
+export function ChartLines({ points, breaks, layout, lineWidth }: Props): ReactNode {
+  const { colors } = useUnistyles().theme;
+  const { plot, toX, toY } = layout;
+  const xs = points.map(({ x }) => toX(x));
+  const firstX = xs[0] ?? plot.left;
+  const lastX = xs[xs.length - 1] ?? firstX;
+  const itemOf = (siValue: number, index: number): lineDataItem => ({
+    value: plot.bottom - toY(siValue),
+    spacing: (xs[index + 1] ?? lastX) - (xs[index] ?? lastX),
+  });
+  const gaps = breaks.map((at) => ({ startIndex: at - 1, endIndex: at, color: 'transparent' }));
+  const dashWidth = clamp(lineWidth * 0.4, 1, 3);
+  // Values are heights in pixels. The library puts zero one pixel above the foot of its box.
+  const height = plot.bottom + 1;
+  return (
+    <LineChart
+      data={FOOT}
+      color1="transparent"
+      initialSpacing={firstX}
+      spacing={lastX - firstX}
+      endSpacing={PLOT_MARGIN}
+      data2={points.map(({ y }) => y).map(itemOf)}
+      color2={colors.accent}
+      thickness2={lineWidth}
+      strokeLinecap2="round"
+      lineSegments2={gaps}
+      areaChart2
+      startFillColor2={colors.accent}
+      endFillColor2={colors.accent}
+      startOpacity2={0.22}
+      endOpacity2={0.03}
+      data3={points.flatMap(({ threshold }) => threshold ?? []).map(itemOf)}
+      color3={colors.text}
+      thickness3={dashWidth}
+      strokeDashArray3={[2 + 2 * dashWidth, 2 + dashWidth]}
+      strokeLinecap3="butt"
+      lineSegments3={gaps}
+      width={plot.right + PLOT_MARGIN}
+      height={height}
+      maxValue={height}
+      overflowBottom={PLOT_MARGIN}
+      yAxisExtraHeight={0}
+      yAxisLabelWidth={0}
+      yAxisThickness={0}
+      xAxisThickness={0}
+      hideAxesAndRules
+      hideDataPoints
+      disableScroll
+    />
+  );
+}

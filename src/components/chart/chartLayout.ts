@@ -1,0 +1,129 @@
+import { clockStepS, roundAxis, roundStep, ticksWithin, widen } from '../../domain/chart/axis';
+import type { ChartPoint } from '../../domain/chart/peakSummary';
+import { clamp, type Range } from '../../domain/numbers';
+import type { Measure } from '../../domain/ride/types';
+import type { Units } from '../../domain/settings';
+import { formatNumber } from '../../lib/format';
+import { SCALES } from '../../lib/units';
+import { distanceTickLabel, timeTickLabel } from './chartWording';
+
+export interface ChartData {
+  measure: Measure;
+  /** Thinned, and in order of `x`. */
+  points: readonly ChartPoint[];
+  along: 'time' | 'distance';
+  /** From zero to the last point, unless given. */
+  xRange?: Range;
+  units: Units;
+}
+
+export interface ChartFrame {
+  width: number;
+  height: number;
+  fontPt: number;
+}
+
+interface Tick {
+  at: number;
+  label: string;
+}
+
+/** Positions are pixels from the top left corner. */
+export interface ChartLayout {
+  plot: { left: number; right: number; top: number; bottom: number };
+  yTicks: Tick[];
+  xTicks: (Tick & { labelLeft: number; labelWidth: number })[];
+  toX(x: number): number;
+  toY(siValue: number): number;
+}
+
+export const LINE_HEIGHT_EM = 1.3;
+
+/** Room around the plot for the widest line and the dot on it. */
+export const PLOT_MARGIN = 9;
+
+/** Inter's tabular digit, rounded up. Labels are no wider than this for each character. */
+const GLYPH_EM = 0.66;
+
+const MAX_SECTIONS = 5;
+const MAX_X_TICKS = 6;
+
+/** 10 km/h, and eight times the elevation arrow's margin. */
+const LEAST_SI_RANGE = { speed: 2.7, elevation: 16 };
+
+/** In seconds or metres. */
+const LEAST_X_RANGE = 30;
+
+export function layOutChart(data: ChartData, { width, height, fontPt }: ChartFrame): ChartLayout {
+  const { perSi } = SCALES[data.measure][data.units];
+  const lineHeight = fontPt * LINE_HEIGHT_EM;
+  const widthOf = (label: string): number => Math.ceil(label.length * GLYPH_EM * fontPt);
+
+  const top = Math.ceil(Math.max(PLOT_MARGIN, lineHeight / 2));
+  const bottom = Math.floor(height - lineHeight - top);
+  const sections = Math.min(MAX_SECTIONS, Math.floor((bottom - top) / (1.4 * lineHeight)));
+  const values = valueRange(data);
+  const y = roundAxis({ min: values.min * perSi, max: values.max * perSi }, sections);
+  const shownToY = (shown: number): number => bottom - shareOf(y, shown) * (bottom - top);
+  const yTicks = y.ticks.map((tick) => ({ at: shownToY(tick), label: formatNumber(tick) }));
+
+  const left = Math.max(...yTicks.map(({ label }) => widthOf(label))) + PLOT_MARGIN;
+  const right = width - PLOT_MARGIN;
+  const lastX = data.points[data.points.length - 1]?.x ?? 0;
+  const xRange = data.xRange ?? { min: 0, max: Math.max(lastX, LEAST_X_RANGE) };
+  const toX = (x: number): number => left + shareOf(xRange, x) * (right - left);
+
+  function fitXTicks(count: number): ChartLayout['xTicks'] {
+    const ticks = xTicksOf(data, xRange, count).map(({ at, label }) => {
+      const labelWidth = widthOf(label);
+      const labelLeft = clamp(toX(at) - labelWidth / 2, 0, width - labelWidth);
+      return { at: toX(at), label, labelLeft, labelWidth };
+    });
+    const [first, second] = ticks;
+    // A label at the right edge is pushed in by up to half its width, and must still fit.
+    const needed = 1.5 * Math.max(...ticks.map(({ labelWidth }) => labelWidth)) - PLOT_MARGIN;
+    return first && second && count > 1 && second.at - first.at < needed
+      ? fitXTicks(count - 1)
+      : ticks;
+  }
+
+  return {
+    plot: { left, right, top, bottom },
+    yTicks,
+    xTicks: fitXTicks(MAX_X_TICKS),
+    toX,
+    toY: (siValue) => shownToY(siValue * perSi),
+  };
+}
+
+function valueRange({ measure, points }: ChartData): Range {
+  const values = points.flatMap(({ y, threshold = y }) => [y, threshold]);
+  if (measure === 'speed' || values.length === 0) values.push(0);
+  return widen({ min: Math.min(...values), max: Math.max(...values) }, LEAST_SI_RANGE[measure]);
+}
+
+function xTicksOf({ along, units }: ChartData, range: Range, count: number): Tick[] {
+  const least = (range.max - range.min) / count;
+  if (along === 'time') {
+    const stepS = clockStepS(least);
+    return ticksWithin(range, stepS).map((at) => ({ at, label: timeTickLabel(at, stepS) }));
+  }
+  const { perSi } = SCALES.distance[units];
+  const stepM = roundStep(least * perSi) / perSi;
+  return ticksWithin(range, stepM).map((at) => ({ at, label: distanceTickLabel(at, units) }));
+}
+
+function shareOf({ min, max }: Range, value: number): number {
+  return clamp((value - min) / (max - min), 0, 1);
+}
+
+/** With more than this, the gaps would leave little of a thinned line. */
+const MAX_BREAKS = 16;
+
+/** The index of each point that opens a new segment. */
+export function breaksIn(points: readonly ChartPoint[]): number[] {
+  const breaks = points.flatMap(({ segment }, index) =>
+    index > 0 && segment !== points[index - 1]?.segment ? [index] : [],
+  );
+  return breaks.length > MAX_BREAKS ? [] : breaks;
+}
