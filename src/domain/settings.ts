@@ -18,6 +18,8 @@ export interface Settings {
   headingUp: boolean;
   followedTrackId: string | null;
   lastMapView: (LatLon & { zoom: number }) | null;
+  /** Roughly where the rider last was, so that the colours are right before the first fix. */
+  lastPosition: LatLon | null;
   /** Null means the app's default server, so that an update can change that default. */
   searchServer: string | null;
 }
@@ -38,6 +40,7 @@ export const DEFAULT_SETTINGS: Settings = {
   headingUp: false,
   followedTrackId: null,
   lastMapView: null,
+  lastPosition: null,
   searchServer: null,
 };
 

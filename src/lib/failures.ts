@@ -25,6 +25,11 @@ const WORDING = {
     title: 'The ride is not being saved',
     advice: 'Free up some storage and keep Velotrend open. It catches up as soon as it can.',
   },
+  'ride-not-saved': {
+    title: 'The ride could not be saved yet',
+    advice:
+      'It is paused, and nothing is lost while Velotrend stays open. Free up some storage and try again.',
+  },
   'settings-not-opened': {
     title: 'Settings could not be opened',
     advice: 'Open them from the home screen instead.',
@@ -38,6 +43,11 @@ const WORDING = {
     advice: 'Files over 20 MB cannot be imported.',
   },
   'file-not-exported': { title: 'The file was not exported', advice: FREE_UP_SPACE },
+  'calorie-file-not-written': {
+    title: 'The calorie text file was not updated',
+    advice:
+      'Your calories are safe in the app. Free up some storage, and the next save or export writes the file.',
+  },
   'no-points': {
     title: 'No points found',
     advice: 'The file holds no track, route or waypoints.',

@@ -1,5 +1,5 @@
 import type { Units } from '../domain/settings';
-import { SCALES, type Dimension } from './units';
+import { KG_PER_POUND, SCALES, type Dimension } from './units';
 
 /** A figure, ready to show and to read aloud. */
 export interface Quantity {
@@ -71,4 +71,9 @@ export function twoDigits(value: number): string {
 export function formatTimeOfDay(instant: string | number | Date): string {
   const date = new Date(instant);
   return `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
+}
+
+/** "72.5 kg" or "160 lb". */
+export function formatWeight(weightKg: number, units: Units): string {
+  return units === 'metric' ? `${weightKg} kg` : `${formatNumber(weightKg / KG_PER_POUND)} lb`;
 }

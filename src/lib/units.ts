@@ -12,6 +12,8 @@ export type Dimension = 'speed' | 'distance' | 'elevation';
 
 const METRES_PER_MILE = 1609.344;
 
+export const KG_PER_POUND = 0.45359237;
+
 export const SCALES: Record<Dimension, Record<Units, Scale>> = {
   speed: {
     metric: { perSi: 3.6, unit: 'km/h', spokenUnit: 'kilometres per hour', decimals: 1 },
