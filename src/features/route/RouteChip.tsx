@@ -14,34 +14,36 @@ export function RouteChip(): ReactNode {
   const trackId = useStoreInView(useServices().route.followed, ({ route }) => route?.trackId);
   const summary = useRouteSummary();
   if (!trackId || !summary) return null;
-  const { lead, rest, spoken, isOffRoute } = summary;
+  const { name, left, offRoute, spoken } = summary;
   return (
     <Chip
       aria-label={spoken}
-      fill={isOffRoute ? 'dangerFill' : 'card'}
+      fill={offRoute ? 'dangerFill' : 'card'}
       onPress={() => navigation.navigate('TrackDetail', { trackId })}
     >
-      <Icon
-        name={isOffRoute ? 'warning' : 'trail-sign'}
-        size={18}
-        color={isOffRoute ? 'onFill' : 'route'}
-      />
-      <ThemedText medium color={isOffRoute ? 'onFill' : 'text'} style={styles.lead}>
-        {lead}
-      </ThemedText>
-      <ThemedText
-        size="label"
-        color={isOffRoute ? 'onFill' : 'quiet'}
-        numberOfLines={1}
-        style={styles.rest}
-      >
-        {rest}
-      </ThemedText>
+      {offRoute ? (
+        <>
+          <Icon name="warning" size={18} color="onFill" />
+          <ThemedText medium color="onFill" style={[styles.figure, styles.yielding]}>
+            {offRoute}
+          </ThemedText>
+        </>
+      ) : (
+        <>
+          <Icon name="ellipse" size={10} color="route" />
+          <ThemedText size="label" color="quiet" numberOfLines={1} style={styles.yielding}>
+            {name}
+          </ThemedText>
+          <ThemedText medium style={styles.figure}>
+            {left}
+          </ThemedText>
+        </>
+      )}
     </Chip>
   );
 }
 
 const styles = StyleSheet.create({
-  lead: { flexShrink: 0, fontVariant: ['tabular-nums'] },
-  rest: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  figure: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  yielding: { flexShrink: 1 },
 });

@@ -1,26 +1,59 @@
+import type { RouteProgress } from '../../domain/route/following';
 import type { Units } from '../../domain/settings';
-import { quantityOf, withUnit } from '../../lib/format';
-import type { RouteProgress } from '../../services/route/routeService';
+import { quantityOf, withUnit, type Quantity } from '../../lib/format';
+import { SCALES } from '../../lib/units';
 
 export interface RouteSummary {
-  /** "12.4 km left", or "Off route". */
-  lead: string;
-  /** The route's name, or how far away it is. */
-  rest: string;
+  name: string;
+  /** Beside the name: "6.1 km left", "1.2 km away" or "Finished". */
+  left: string;
+  /** On its own: "6.1 km left on route" or "Route finished". */
+  leftOnRoute: string;
+  /** "Off route · 80 m away", while the notice is up. */
+  offRoute: string | null;
   spoken: string;
-  isOffRoute: boolean;
 }
 
-export function summariseRoute(
-  name: string,
-  { leftM, offRouteM }: RouteProgress,
-  units: Units,
-): RouteSummary {
-  const left = quantityOf('distance', leftM, units, 1);
-  return {
-    lead: `${withUnit(left)} left`,
-    rest: name,
+/** From this many metres or feet on, a distance is given in kilometres or miles. */
+const LONG_FROM = 1000;
+
+/** In tens, since a fix is no better and a digit that changes every second draws the eye. */
+function roughDistance(metres: number, units: Units): Quantity {
+  const { perSi } = SCALES.elevation[units];
+  const tens = Math.round((metres * perSi) / 10) * 10;
+  return tens < LONG_FROM
+    ? quantityOf('elevation', tens / perSi, units)
+    : quantityOf('distance', metres, units, 1);
+}
+
+export function summariseRoute(name: string, progress: RouteProgress, units: Units): RouteSummary {
+  const { leftM, offRouteM, approachM, isFinished } = progress;
+  if (isFinished) {
+    return {
+      name,
+      left: 'Finished',
+      leftOnRoute: 'Route finished',
+      offRoute: null,
+      spoken: `${name}, finished`,
+    };
+  }
+  const left = roughDistance(leftM ?? 0, units);
+  const onRoute = {
+    name,
+    left: `${withUnit(left)} left`,
+    leftOnRoute: `${withUnit(left)} left on route`,
+    offRoute: null,
     spoken: `${name}, ${left.spoken} left`,
-    isOffRoute: offRouteM !== null,
   };
+  const awayM = offRouteM ?? approachM;
+  if (awayM === null) return onRoute;
+  const away = roughDistance(awayM, units);
+  const spoken = `${name}, ${away.spoken} away`;
+  return offRouteM === null
+    ? { ...onRoute, left: `${withUnit(away)} away`, spoken }
+    : {
+        ...onRoute,
+        offRoute: `Off route · ${withUnit(away)} away`,
+        spoken: `Off route. ${spoken}`,
+      };
 }

@@ -1,9 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LatLon } from '../../domain/geo';
-import { splitBySegment, type TrackPoint, type Waypoint } from '../../domain/track';
+import type { RouteProgress } from '../../domain/route/following';
+import { createRouteLine, extendRouteLine } from '../../domain/route/routeLine';
+import { splitBySegment, type Waypoint } from '../../domain/track';
 import type { Core } from '../core';
 import { forEachPointPage } from '../db/trackPoints';
 import { findTrack } from '../db/tracks';
+import { selectWaypoints } from '../db/trackWaypoints';
+import { createGuide } from './guide';
 
 export interface FollowedRoute {
   trackId: string;
@@ -13,13 +17,6 @@ export interface FollowedRoute {
   waypoints: Waypoint[];
 }
 
-export interface RouteProgress {
-  /** Along the route to its end. Null when no route is followed. */
-  leftM: number | null;
-  /** How far the route is. Null unless the off-route notice is up. */
-  offRouteM: number | null;
-}
-
 /** Follows whichever track the `followedTrackId` setting names. */
 export interface RouteService {
   followed: StoreApi<{ route: FollowedRoute | null }>;
@@ -27,32 +24,53 @@ export interface RouteService {
 }
 
 export function createRouteService(core: Core): RouteService {
-  const { database, settings, lifecycle, notices } = core;
+  const { database, settings, changes, lifecycle, notices, recorder } = core;
   const followed = createStore<{ route: FollowedRoute | null }>(() => ({ route: null }));
-  const progress = createStore<RouteProgress>(() => ({ leftM: null, offRouteM: null }));
+  const guide = createGuide(core);
+  let latestSync = 0;
 
-  async function load(): Promise<void> {
-    followed.setState({ route: null });
-    progress.setState({ leftM: null });
+  /** Brings the route into line with the setting and the track. A later call overtakes this one. */
+  async function sync(riddenM: number): Promise<void> {
+    const ownSync = ++latestSync;
+    const isOvertaken = (): boolean => ownSync !== latestSync;
     const trackId = settings.store.getState().followedTrackId;
-    const track = trackId && (await database.read((sql) => findTrack(sql, trackId)));
-    if (!track) return;
-    const points: TrackPoint[] = [];
-    await forEachPointPage(database, track, (page) => void points.push(...page));
-    if (settings.store.getState().followedTrackId !== trackId) return;
-    followed.setState({
-      route: { trackId, name: track.name, lines: splitBySegment(points), waypoints: [] },
-    });
-    progress.setState({ leftM: track.distanceM });
+    const { route } = followed.getState();
+    if (route && route.trackId !== trackId) {
+      followed.setState({ route: null });
+      guide.dismiss();
+    }
+    if (trackId === null) return;
+
+    const track = await database.read((sql) => findTrack(sql, trackId));
+    if (isOvertaken()) return;
+    if (track?.state !== 'saved') return settings.update({ followedTrackId: null });
+    const { name } = track;
+    if (route?.trackId === trackId) {
+      if (route.name !== name) followed.setState({ route: { ...route, name } });
+      return;
+    }
+
+    const line = createRouteLine();
+    await forEachPointPage(database, track, (page) => extendRouteLine(line, page));
+    const waypoints = await database.read((sql) => selectWaypoints(sql, trackId));
+    if (isOvertaken()) return;
+    guide.follow(line, riddenM);
+    followed.setState({ route: { trackId, name, lines: splitBySegment(line.points), waypoints } });
+  }
+
+  function syncInBackground(riddenM = 0): void {
+    sync(riddenM).catch((error) => notices.fail(error, 'not-loaded'));
   }
 
   lifecycle.beforeFirstScreen(() => {
-    const reload = (): void => void load().catch((error) => notices.fail(error, 'not-loaded'));
-    settings.store.subscribe(
-      (now, before) => now.followedTrackId !== before.followedTrackId && reload(),
-    );
-    reload();
+    settings.store.subscribe((now, before) => {
+      if (now.followedTrackId !== before.followedTrackId) syncInBackground();
+    });
+    changes.subscribe((topic) => {
+      if (topic === 'tracks') syncInBackground();
+    });
+    syncInBackground(recorder.live.getState().totals.distanceM);
   });
 
-  return { followed, progress };
+  return { followed, progress: guide.progress };
 }
