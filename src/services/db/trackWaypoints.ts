@@ -4,13 +4,12 @@ import type { Sql } from '../ports/sql';
 export async function insertWaypoints(
   sql: Sql,
   trackId: string,
-  firstSeq: number,
   waypoints: readonly Waypoint[],
 ): Promise<void> {
   await sql.run(
     `INSERT INTO track_waypoints (trackId, seq, name, lat, lon)
-     SELECT ?, ? + key, value ->> 'name', value ->> 'lat', value ->> 'lon' FROM json_each(?)`,
-    [trackId, firstSeq, JSON.stringify(waypoints)],
+     SELECT ?, key, value ->> 'name', value ->> 'lat', value ->> 'lon' FROM json_each(?)`,
+    [trackId, JSON.stringify(waypoints)],
   );
 }
 

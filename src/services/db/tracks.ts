@@ -50,6 +50,50 @@ export async function findOpenTrack(sql: Sql): Promise<Track | null> {
   return (await selectTracks(sql, "WHERE state IN ('recording', 'paused')"))[0] ?? null;
 }
 
+export async function findTrackByContent(sql: Sql, contentHash: string): Promise<Track | null> {
+  return (await selectTracks(sql, 'WHERE contentHash = ?', [contentHash]))[0] ?? null;
+}
+
+export type TrackCursor = Pick<Track, 'startedAt' | 'id'>;
+
+/** Newest first, by the index: a page costs the same however many tracks there are. */
+export function selectSavedTracks(
+  sql: Sql,
+  after: TrackCursor | null,
+  limit: number,
+): Promise<Track[]> {
+  return selectTracks(
+    sql,
+    `WHERE state = 'saved' ${after ? 'AND (startedAt, id) < (?, ?)' : ''}
+     ORDER BY startedAt DESC, id DESC LIMIT ?`,
+    after ? [after.startedAt, after.id, limit] : [limit],
+  );
+}
+
+export interface RideSums {
+  rideCount: number;
+  distanceM: number;
+  elapsedTimeS: number;
+}
+
+/** Recorded rides only: an imported track is not known to have been ridden. */
+export async function sumRides(sql: Sql, from: Date, until: Date): Promise<RideSums> {
+  const [sums] = await sql.all<RideSums>(
+    `SELECT count(*) AS rideCount, total(distanceM) AS distanceM, total(elapsedTimeS) AS elapsedTimeS
+     FROM tracks WHERE state = 'saved' AND source = 'recorded' AND startedAt >= ? AND startedAt < ?`,
+    [from.toISOString(), until.toISOString()],
+  );
+  return sums as RideSums;
+}
+
+export async function renameTrack(sql: Sql, id: string, name: string): Promise<void> {
+  await sql.run('UPDATE tracks SET name = ? WHERE id = ?', [name, id]);
+}
+
+export async function deleteUnfinishedImports(sql: Sql): Promise<void> {
+  await sql.run("DELETE FROM tracks WHERE state = 'importing'");
+}
+
 /** Takes the track's points, waypoints and calories with it. */
 export async function deleteTrack(sql: Sql, id: string): Promise<void> {
   await sql.run('DELETE FROM calorie_records WHERE trackId = ?', [id]);

@@ -1,0 +1,69 @@
+import { distanceM } from '../geo';
+import type { Track, TrackPoint } from '../track';
+import { createPeakSummary, type ChartPoint } from './peakSummary';
+import { createRideTimer } from './rideTimer';
+
+export interface TrackProfile {
+  /** Over time. Empty for a track without times. */
+  speed: ChartPoint[];
+  elevation: ChartPoint[];
+  elevationAlong: 'time' | 'distance';
+}
+
+interface ProfileBuilder {
+  add(point: TrackPoint): void;
+  finish(): TrackProfile;
+}
+
+/** Over less than this, a speed worked out from positions is mostly their noise. */
+const SPEED_SPAN_S = 5;
+
+/** Builds a stored track's charts a point at a time, in bounded memory. */
+export function createProfileBuilder(
+  track: Pick<Track, 'source' | 'elapsedTimeS' | 'maxSpeedMs'>,
+): ProfileBuilder {
+  const speed = createPeakSummary();
+  const elevation = { time: createPeakSummary(), distance: createPeakSummary() };
+  const secondsAt = createRideTimer();
+  const isImported = track.source === 'imported';
+  let elevationAlong: TrackProfile['elevationAlong'] = 'time';
+  let last: TrackPoint | undefined;
+  let alongM = 0;
+  let spanStart: { atS: number; alongM: number; isFirst: boolean } | undefined;
+
+  function deriveSpeed(atS: number, segment: number): void {
+    spanStart ??= { atS, alongM, isFirst: true };
+    const spanS = atS - spanStart.atS;
+    if (spanS < SPEED_SPAN_S) return;
+    // A jump in position must not tower over the maximum that the summary shows.
+    const y = Math.min((alongM - spanStart.alongM) / spanS, track.maxSpeedMs);
+    if (spanStart.isFirst) speed.add({ x: spanStart.atS, y, segment });
+    speed.add({ x: atS, y, segment });
+    spanStart = { atS, alongM, isFirst: false };
+  }
+
+  return {
+    add(point) {
+      const { segment, altM, speedMs, epochMs } = point;
+      if (last?.segment !== segment) spanStart = undefined;
+      else if (isImported) alongM += distanceM(last, point);
+      last = point;
+      if (altM !== null && isImported) elevation.distance.add({ x: alongM, y: altM, segment });
+
+      if (epochMs === null || (isImported && track.elapsedTimeS === 0)) {
+        elevationAlong = 'distance';
+        spanStart = undefined;
+        return;
+      }
+      const x = secondsAt({ epochMs, segment });
+      if (altM !== null) elevation.time.add({ x, y: altM, segment });
+      if (isImported) deriveSpeed(x, segment);
+      else if (speedMs !== null) speed.add({ x, y: speedMs, segment });
+    },
+    finish: () => ({
+      speed: speed.points(),
+      elevation: elevation[elevationAlong].points(),
+      elevationAlong,
+    }),
+  };
+}

@@ -1,0 +1,46 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Track } from '../../domain/track';
+import type { Core } from '../core';
+import type { StoredImport } from './importDraft';
+
+export interface Following {
+  /** An import that waits for the rider's word, as it would replace the route being ridden. */
+  routeOffer: StoreApi<{ track: Track | null }>;
+  /** Null follows nothing. */
+  follow(trackId: string | null): Promise<void>;
+  declineOffer(): void;
+  /** Says that the import is done, and follows or offers it. */
+  welcome(stored: StoredImport): Promise<void>;
+}
+
+export function createFollowing({ settings, recorder, notices }: Core): Following {
+  const routeOffer = createStore<{ track: Track | null }>(() => ({ track: null }));
+  const declineOffer = (): void => routeOffer.setState({ track: null });
+
+  function follow(followedTrackId: string | null): Promise<void> {
+    declineOffer();
+    return settings.update({ followedTrackId });
+  }
+
+  function isRidingAnotherRoute(track: Track): boolean {
+    const { phase } = recorder.live.getState();
+    const followedId = settings.store.getState().followedTrackId ?? track.id;
+    return followedId !== track.id && phase !== 'idle';
+  }
+
+  return {
+    routeOffer,
+    follow,
+    declineOffer,
+    async welcome({ kind, track }) {
+      const title = kind === 'added' ? 'Route imported' : 'Already imported';
+      if (isRidingAnotherRoute(track)) {
+        notices.tell(title, `“${track.name}” is in your tracks.`);
+        routeOffer.setState({ track });
+      } else {
+        notices.tell(title, `Following “${track.name}”, the red line on the map.`);
+        await follow(track.id);
+      }
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { tidyName } from '../../domain/trackName';
+import { createQueue } from '../../lib/queue';
+import type { Core } from '../core';
+import { deleteUnfinishedImports } from '../db/tracks';
+import { refuseIfTooLarge } from '../importLimit';
+import type { PickedFile } from '../ports/files';
+import { createImportDraft, type StoredImport } from './importDraft';
+import { readGpxFile } from './readGpxFile';
+
+type ImportOutcome = StoredImport | { kind: 'cancelled' };
+
+interface ImportProgress {
+  /** Null unless a file is being imported. */
+  fileName: string | null;
+  percent: number;
+}
+
+export interface Importer {
+  importProgress: StoreApi<ImportProgress>;
+  /** Closes the file. Unless the outcome is `added`, nothing is left behind. */
+  importFile(file: PickedFile): Promise<ImportOutcome>;
+  cancelImport(): void;
+}
+
+const IDLE: ImportProgress = { fileName: null, percent: 0 };
+
+export function createImporter({ database, changes, lifecycle, ports }: Core): Importer {
+  const importProgress = createStore(() => IDLE);
+  // One at a time, so that clearing up after one import cannot take another's points.
+  const enqueue = createQueue();
+  let isCancelled = false;
+
+  /** What cannot be cleared now stays hidden, and goes at the next launch. */
+  const clearUp = (file?: PickedFile): Promise<unknown> =>
+    Promise.allSettled([database.write(deleteUnfinishedImports), file?.close()]);
+
+  async function store(file: PickedFile): Promise<StoredImport> {
+    refuseIfTooLarge(file);
+    const name = tidyName(file.name.replace(/(\.(gpx|xml|txt|bin))+$/i, '')) || 'Imported route';
+    let draft = createImportDraft(database, name, ports.clock.now());
+    const labels = await readGpxFile(file, async ({ startsOver, points }, fractionRead) => {
+      if (isCancelled) throw new Error('Cancelled');
+      if (startsOver) draft = createImportDraft(database, name, ports.clock.now());
+      await draft.add(points);
+      importProgress.setState({ percent: Math.floor(fractionRead * 100) });
+    });
+    const stored = await draft.save(labels);
+    if (stored.kind === 'added') changes.announce('tracks');
+    return stored;
+  }
+
+  async function importNow(file: PickedFile): Promise<ImportOutcome> {
+    isCancelled = false;
+    importProgress.setState({ fileName: file.name, percent: 0 });
+    try {
+      return await store(file);
+    } catch (error) {
+      if (isCancelled) return { kind: 'cancelled' };
+      throw error;
+    } finally {
+      await clearUp(file);
+      importProgress.setState(IDLE);
+    }
+  }
+
+  lifecycle.beforeFirstScreen(() => void enqueue(() => clearUp()));
+
+  return {
+    importProgress,
+    importFile: (file) => enqueue(() => importNow(file)),
+    cancelImport: () => void (isCancelled = true),
+  };
+}
