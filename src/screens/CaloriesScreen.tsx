@@ -1,10 +1,19 @@
 import type { ReactNode } from 'react';
-import { Page, TitleBar } from '../components/ui/Page';
+import { Page, PageScroll, TitleBar } from '../components/ui/Page';
+import { CalorieFileActions } from '../features/calories/CalorieFileActions';
+import { CalorieOverview } from '../features/calories/CalorieOverview';
+import { OptionsButton } from '../features/options/OptionsButton';
 
 export function CaloriesScreen(): ReactNode {
   return (
     <Page>
-      <TitleBar title="Calories" />
+      <TitleBar title="Calories">
+        <OptionsButton />
+      </TitleBar>
+      <PageScroll>
+        <CalorieOverview />
+        <CalorieFileActions />
+      </PageScroll>
     </Page>
   );
 }

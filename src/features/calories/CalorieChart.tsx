@@ -1,0 +1,110 @@
+import { useState, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { ChartAxes } from '../../components/chart/ChartAxes';
+import { ChartText } from '../../components/chart/ChartText';
+import { ThemedText } from '../../components/ui/ThemedText';
+import { useSetting } from '../../hooks/useSetting';
+import { withUnit } from '../../lib/format';
+import type { CalorieHistory } from '../../services/calories/calorieService';
+import { layOutBars } from './barLayout';
+import { BarPicker } from './BarPicker';
+import { CalorieBars } from './CalorieBars';
+import { barReadingOf } from './historyReading';
+
+interface Props {
+  history: CalorieHistory;
+  emptyAdvice: string | null;
+}
+
+export function CalorieChart({ history, emptyAdvice }: Props): ReactNode {
+  const { span, bars } = history;
+  const fontPt = useSetting('trendFontPt');
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [chosenEpochMs, setChosenEpochMs] = useState<number | null>(null);
+  const chosen = barReadingOf(history, chosenEpochMs);
+  const frame = { ...size, fontPt };
+  const layout = layOutBars(span, bars, frame);
+  const { plot, pitch } = layout;
+  const chosenX = layout.toX(chosen.index);
+  const isLaidOut = size.width > 0;
+  const isReadable = isLaidOut && emptyAdvice === null;
+
+  function measure({ nativeEvent }: LayoutChangeEvent): void {
+    if (nativeEvent.layout.width > 0) setSize(nativeEvent.layout);
+  }
+
+  return (
+    <>
+      {/* The spacers keep the value over its bar, and inside the card. */}
+      <View aria-hidden style={styles.rail(isReadable)}>
+        <View style={{ flexGrow: isLaidOut ? chosenX : 0 }} />
+        <View style={styles.pill}>
+          <ChartText pt={fontPt}>{chosen.name}</ChartText>
+          <ChartText pt={fontPt} color="text" medium>
+            {withUnit(chosen.energy)}
+          </ChartText>
+        </View>
+        <View style={{ flexGrow: isLaidOut ? size.width - chosenX : 0 }} />
+      </View>
+      <View onLayout={measure} style={styles.chart(fontPt)}>
+        {isReadable && (
+          <View
+            style={[
+              styles.lane,
+              { left: chosenX - pitch / 2, width: pitch, bottom: size.height - plot.bottom },
+            ]}
+          />
+        )}
+        {isLaidOut && <ChartAxes layout={layout} frame={frame} pausesAt={[]} />}
+        {isLaidOut && <CalorieBars bars={bars} layout={layout} chosenIndex={chosen.index} />}
+        {isReadable && (
+          <BarPicker bars={bars} layout={layout} chosen={chosen} onChoose={setChosenEpochMs} />
+        )}
+        {emptyAdvice !== null && (
+          <View style={[styles.empty, { marginLeft: plot.left }]}>
+            <ThemedText medium style={styles.centred}>
+              No calories recorded
+            </ThemedText>
+            <ThemedText size="label" color="quiet" style={styles.centred}>
+              {emptyAdvice}
+            </ThemedText>
+          </View>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  rail: (isShown: boolean) => ({
+    flexDirection: 'row',
+    marginTop: theme.space.sm,
+    opacity: isShown ? 1 : 0,
+  }),
+  pill: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: theme.space.sm,
+    paddingHorizontal: theme.space.md,
+    paddingVertical: theme.space.sm,
+    borderRadius: theme.radius.control,
+    backgroundColor: theme.colors.accentTint,
+  },
+  chart: (fontPt: number) => ({
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 120 + 4 * fontPt,
+  }),
+  // It reaches up into the pill's padding, to fill a rounded corner that it may meet.
+  lane: { position: 'absolute', top: -theme.space.sm, backgroundColor: theme.colors.accentTint },
+  empty: {
+    marginBottom: theme.space.lg,
+    padding: theme.space.sm,
+    backgroundColor: theme.colors.card,
+  },
+  centred: { textAlign: 'center' },
+}));
