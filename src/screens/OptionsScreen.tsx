@@ -1,10 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Page, TitleBar } from '../components/ui/Page';
+import { Page, PageScroll, TitleBar } from '../components/ui/Page';
+import { AboutOptions } from '../features/options/AboutOptions';
+import { ArrowOptions } from '../features/options/ArrowOptions';
+import { DisplayOptions } from '../features/options/DisplayOptions';
+import { MapOptions } from '../features/options/MapOptions';
+import { RiderOptions } from '../features/options/RiderOptions';
 
 export function OptionsScreen(): ReactNode {
+  const navigation = useNavigation();
   return (
     <Page>
-      <TitleBar title="Options" />
+      <TitleBar title="Options" onBack={() => navigation.goBack()} />
+      <PageScroll clearsHomeBar>
+        <ArrowOptions />
+        <DisplayOptions />
+        <RiderOptions />
+        <MapOptions />
+        <AboutOptions />
+      </PageScroll>
     </Page>
   );
 }
