@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Banner } from '../../components/ui/Banner';
+import { Card } from '../../components/ui/Card';
+import { RoundButton } from '../../components/ui/RoundButton';
+import { ThemedText } from '../../components/ui/ThemedText';
+import type { Poi } from '../../domain/poi';
+import type { Place } from '../../domain/search/place';
+import { useStoreInView } from '../../hooks/useInView';
+import { useServices } from '../../hooks/useServices';
+import { ButtonPair } from '../pois/ButtonPair';
+import { lookOfPoi, targetButtonOf } from '../pois/poiWording';
+import { usePoiChange } from '../pois/usePoiChange';
+import { usePoi } from '../pois/usePois';
+import { useWayTo } from '../pois/useWayTo';
+import { lookOfPlace } from './placeLooks';
+import { useBackButton } from './useBackButton';
+import { useIsSearching } from './useSearch';
+
+export function PickedPlaceCard(): ReactNode {
+  const { place, poiId } = useStoreInView(useServices().search.picked, (picked) => picked);
+  const poi = usePoi(poiId);
+  const isSearching = useIsSearching();
+  const subject = poi ?? place;
+  return subject && !isSearching ? <Offer place={subject} poi={poi} /> : null;
+}
+
+function Offer({ place, poi }: { place: Place; poi: Poi | undefined }): ReactNode {
+  const { search, pois } = useServices();
+  const { attempt, failure } = usePoiChange();
+  const way = useWayTo(place);
+  const { detail } = poi ? lookOfPoi(poi) : lookOfPlace(place);
+  useBackButton(search.dismissPicked);
+
+  const save = (): void => attempt(() => search.savePicked({ isTarget: false }));
+  // The chip takes over from here, and the map gets its room back.
+  const toggleTarget = (): void =>
+    attempt(
+      () =>
+        poi ? pois.setTarget(poi.isTarget ? null : poi.id) : search.savePicked({ isTarget: true }),
+      search.dismissPicked,
+    );
+
+  return (
+    <Card role="group" aria-label="Chosen place" style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.words}>
+          <ThemedText role="heading" medium numberOfLines={2}>
+            {place.name}
+          </ThemedText>
+          <ThemedText size="label" color="quiet" numberOfLines={1}>
+            {[way?.distance, detail].filter(Boolean).join(' · ')}
+          </ThemedText>
+        </View>
+        <RoundButton
+          icon="close"
+          label="Dismiss place"
+          look="bare"
+          onPress={search.dismissPicked}
+        />
+      </View>
+      {failure && <Banner tone="danger" {...failure} />}
+      <ButtonPair
+        first={
+          poi
+            ? { label: 'Saved', icon: 'checkmark', look: 'quiet', disabled: true }
+            : { label: 'Save as POI', onPress: save }
+        }
+        second={{ label: 'Set as target', ...(poi && targetButtonOf(poi)), onPress: toggleTarget }}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: {
+    gap: theme.space.sm,
+    paddingHorizontal: theme.space.md,
+    paddingVertical: theme.space.md,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -theme.space.xs,
+    marginRight: -theme.space.sm,
+  },
+  words: { flex: 1, paddingLeft: theme.space.xs },
+}));
