@@ -74,7 +74,7 @@ export async function settle() {
 }
 
 export async function tap(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
   await settle();
 }
 

@@ -24,8 +24,7 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
 
   if (!isSettled) return null;
   return (
-    <>
-      <SchemeSwitch />
+    <SchemeSwitch>
       {launch.isError ? (
         <Page>
           <FailureSlate
@@ -37,6 +36,6 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
       ) : (
         children
       )}
-    </>
+    </SchemeSwitch>
   );
 }

@@ -48,6 +48,10 @@ const WORDING = {
     advice:
       'Your calories are safe in the app. Free up some storage, and the next save or export writes the file.',
   },
+  'not-shared': {
+    title: 'The share sheet did not open',
+    advice: 'The file is saved. Try sharing it again.',
+  },
   'no-points': {
     title: 'No points found',
     advice: 'The file holds no track, route or waypoints.',

@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native-unistyles';
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+  /** Takes no taps for a moment, without the flicker of looking disabled. */
+  isResting?: boolean;
 }
 
 /** A button with no look of its own, which dims while pressed or disabled. */
@@ -12,12 +14,13 @@ export function Touchable({
   role = 'button',
   style,
   disabled,
+  isResting,
   ...rest
 }: TouchableProps): ReactNode {
   return (
     <Pressable
       role={role}
-      disabled={disabled}
+      disabled={disabled || isResting}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />

@@ -1,0 +1,57 @@
+import type { LiveFigures } from '../../domain/ride/types';
+import type { Units } from '../../domain/settings';
+import {
+  DASH,
+  durationOf,
+  energyOf,
+  formatNumber,
+  formatWeight,
+  quantityOf,
+  withUnit,
+  type Quantity,
+} from '../../lib/format';
+
+export interface TileFacts extends Pick<LiveFigures, 'totals'> {
+  units: Units;
+  weightKg: number;
+}
+
+export interface TileReading extends Quantity {
+  label: string;
+  note: string;
+}
+
+export const TOTAL_TILES = {
+  distance: ({ totals, units }) => ({
+    label: 'Distance',
+    ...quantityOf('distance', totals.distanceM, units),
+    note: 'This ride',
+  }),
+  elapsed: ({ totals }) => ({
+    label: 'Elapsed time',
+    ...durationOf(totals.elapsedTimeS),
+    note: `${durationOf(totals.movingTimeS).value} moving`,
+  }),
+  averageSpeed: ({ totals, units }) => ({
+    label: 'Average speed',
+    ...quantityOf('speed', totals.avgSpeedMs, units),
+    note: 'While moving',
+  }),
+  maxSpeed: ({ totals, units }) => ({
+    label: 'Max speed',
+    ...quantityOf('speed', totals.maxSpeedMs, units),
+    note: 'Best 3 s',
+  }),
+  calories: ({ totals, units, weightKg }) => ({
+    label: 'Calories',
+    ...energyOf(totals.caloriesKcal),
+    note: `Estimated for ${formatWeight(weightKg, units)}`,
+  }),
+} satisfies Record<string, (facts: TileFacts) => TileReading>;
+
+/** "−3% · 184 m climbed". */
+export function describeClimb({ totals, gradientPct }: LiveFigures, units: Units): string {
+  const sign = gradientPct !== null && gradientPct >= 0.5 ? '+' : '';
+  const gradient = gradientPct === null ? DASH : `${sign}${formatNumber(gradientPct)}%`;
+  return `${gradient} · ${withUnit(quantityOf('elevation', totals.elevGainM, units))} climbed`;
+}

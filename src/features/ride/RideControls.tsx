@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useLive } from '../../hooks/useLive';
+import { useLocationStatus } from '../../hooks/useLocationStatus';
+import { useServices } from '../../hooks/useServices';
+import { useSteady } from '../../hooks/useSteady';
+import { RideButton } from './RideButton';
+import { RideStatusLines } from './RideStatusLines';
+import { SaveRideSheet } from './SaveRideSheet';
+
+/** Pause takes the place of Start, and "Save ride" that of Stop: a double tap would hit them. */
+const DOUBLE_TAP_MS = 500;
+
+const NARROW_WINDOW = 360;
+
+const MAIN_CONTROL = {
+  idle: { label: 'Start', icon: 'play', command: 'start' },
+  recording: { label: 'Pause', icon: 'pause', command: 'pause' },
+  paused: { label: 'Resume', icon: 'play', command: 'resume' },
+} as const;
+
+export function RideControls(): ReactNode {
+  const { recorder } = useServices();
+  const phase = useLive((live) => live.phase);
+  const { access } = useLocationStatus();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW;
+  const isResting = useSteady(phase, DOUBLE_TAP_MS) !== phase;
+  const [isStopping, setIsStopping] = useState(false);
+  const isSheetSettled = useSteady(isStopping, isStopping ? DOUBLE_TAP_MS : 0);
+  const { label, icon, command } = MAIN_CONTROL[phase];
+  const keepRiding = (): void => setIsStopping(false);
+  return (
+    <View style={styles.card(isNarrow)}>
+      <RideStatusLines isNarrow={isNarrow} />
+      {phase !== 'idle' && (
+        <RideButton label="Stop" icon="stop" onPress={() => setIsStopping(true)} />
+      )}
+      <RideButton
+        isMain
+        label={label}
+        icon={icon}
+        disabled={phase === 'idle' && access !== 'granted'}
+        isResting={isResting}
+        onPress={recorder[command]}
+      />
+      {isStopping && (
+        <SaveRideSheet
+          title="Finish this ride?"
+          carryOn={{ label: 'Keep riding', look: 'quiet', onPress: keepRiding }}
+          isResting={!isSheetSettled}
+          onClose={keepRiding}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: (isNarrow: boolean) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.sm,
+    marginHorizontal: theme.space.lg,
+    marginBottom: theme.space.sm,
+    paddingVertical: isNarrow ? theme.space.sm : theme.space.md,
+    paddingRight: isNarrow ? theme.space.sm : theme.space.md,
+    paddingLeft: isNarrow ? theme.space.md : theme.space.lg,
+    borderRadius: theme.radius.hero,
+    backgroundColor: theme.colors.navy,
+  }),
+}));
