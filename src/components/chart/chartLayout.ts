@@ -28,11 +28,16 @@ interface Tick {
   label: string;
 }
 
+interface XTick extends Tick {
+  labelLeft: number;
+  labelWidth: number;
+}
+
 /** Positions are pixels from the top left corner. */
 export interface ChartLayout {
   plot: { left: number; right: number; top: number; bottom: number };
   yTicks: Tick[];
-  xTicks: (Tick & { labelLeft: number; labelWidth: number })[];
+  xTicks: XTick[];
   toX(x: number): number;
   toY(siValue: number): number;
 }
@@ -46,7 +51,9 @@ export const PLOT_MARGIN = 9;
 const GLYPH_EM = 0.66;
 
 const MAX_SECTIONS = 5;
-const MAX_X_TICKS = 6;
+
+/** Rounding can make a step 2.5 times as long, so asking for fewer than three could leave none. */
+const X_STEPS = { min: 3, max: 6 };
 
 /** 10 km/h, and eight times the elevation arrow's margin. */
 const LEAST_SI_RANGE = { speed: 2.7, elevation: 16 };
@@ -73,24 +80,22 @@ export function layOutChart(data: ChartData, { width, height, fontPt }: ChartFra
   const xRange = data.xRange ?? { min: 0, max: Math.max(lastX, LEAST_X_RANGE) };
   const toX = (x: number): number => left + shareOf(xRange, x) * (right - left);
 
-  function fitXTicks(count: number): ChartLayout['xTicks'] {
+  function fitXTicks(count: number): XTick[] {
     const ticks = xTicksOf(data, xRange, count).map(({ at, label }) => {
       const labelWidth = widthOf(label);
       const labelLeft = clamp(toX(at) - labelWidth / 2, 0, width - labelWidth);
       return { at: toX(at), label, labelLeft, labelWidth };
     });
     const [first, second] = ticks;
-    // A label at the right edge is pushed in by up to half its width, and must still fit.
-    const needed = 1.5 * Math.max(...ticks.map(({ labelWidth }) => labelWidth)) - PLOT_MARGIN;
-    return first && second && count > 1 && second.at - first.at < needed
-      ? fitXTicks(count - 1)
-      : ticks;
+    const needed = Math.max(...ticks.map(({ labelWidth }) => labelWidth)) + fontPt;
+    const isCrowded = first && second && second.at - first.at < needed;
+    return isCrowded && count > X_STEPS.min ? fitXTicks(count - 1) : withoutOverlaps(ticks);
   }
 
   return {
     plot: { left, right, top, bottom },
     yTicks,
-    xTicks: fitXTicks(MAX_X_TICKS),
+    xTicks: fitXTicks(X_STEPS.max),
     toX,
     toY: (siValue) => shownToY(siValue * perSi),
   };
@@ -111,6 +116,15 @@ function xTicksOf({ along, units }: ChartData, range: Range, count: number): Tic
   const { perSi } = SCALES.distance[units];
   const stepM = roundStep(least * perSi) / perSi;
   return ticksWithin(range, stepM).map((at) => ({ at, label: distanceTickLabel(at, units) }));
+}
+
+function withoutOverlaps(ticks: XTick[]): XTick[] {
+  let freeFrom = 0;
+  return ticks.filter(({ labelLeft, labelWidth }) => {
+    if (labelLeft < freeFrom) return false;
+    freeFrom = labelLeft + labelWidth;
+    return true;
+  });
 }
 
 function shareOf({ min, max }: Range, value: number): number {

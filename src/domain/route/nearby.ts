@@ -39,7 +39,8 @@ function searchLine({ points }: RouteLine, at: LatLon, { wants, visit, order }: 
     if (!wants((lowM + highM - lengthM) / 2, from, to)) return;
     const isStep = high - low <= 1;
     if (from.segment === to.segment && (isStep || isStraight(from, to))) return visit(from, to);
-    if (isStep) return;
+    // Nothing lies between segments, but either end may be a segment of one point.
+    if (isStep) return [from, to].forEach((end) => visit(end, end));
     const middle = (low + high) >> 1;
     const middleM = awayM(middle);
     const isBackwards = order === 'nearest' && highM < lowM;

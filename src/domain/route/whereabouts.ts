@@ -49,6 +49,10 @@ export function locate(
   at: LatLon,
   reachM: number,
 ): Whereabouts {
+  const wasNear = before.awayM !== null && before.awayM <= reachM;
+  const farM = wasNear ? 0 : distanceToLineM(line, at);
+  if (farM > reachM) return { ...before, awayM: farM };
+
   const near = passesNear(line, at, reachM, before.alongM - LOOK_BACK_M);
   const awayM =
     near.length > 0 ? Math.min(...near.map((pass) => pass.awayM)) : distanceToLineM(line, at);
@@ -64,14 +68,9 @@ export function locate(
     alongM: best.alongM,
     rivals: rivals.map(({ alongM, doubtM }) => ({ alongM, doubtM: doubtM - best.doubtM })),
     matchedAt: at,
-    followedM: before.followedM + advanceOf(before, best.alongM, movedM, reachM),
+    followedM: wasNear ? before.followedM + clamp(best.alongM - before.alongM, -movedM, movedM) : 0,
     awayM,
   };
-}
-
-function advanceOf(before: Whereabouts, alongM: number, movedM: number, reachM: number): number {
-  const wasNear = before.awayM !== null && before.awayM <= reachM;
-  return wasNear ? clamp(alongM - before.alongM, -movedM, movedM) : 0;
 }
 
 function doubtOf(pass: Pass, before: Whereabouts, movedM: number): number {
