@@ -1,0 +1,109 @@
+import type { PinKind } from '../../domain/map/pins';
+import type { RiderPosition } from '../../domain/ride/types';
+import { THEMES } from '../../theme/tokens';
+
+export type MarkerName = PinKind | 'direction' | 'rider' | 'riderHeading' | 'riderStale';
+
+interface Shape {
+  d: string;
+  fill: string;
+  stroke?: string;
+  strokeWidth?: number;
+}
+
+/** Drawn in dp around the place that it marks. `top` is how far it reaches above that place. */
+interface MarkerArt {
+  width: number;
+  height: number;
+  top: number;
+  shapes: Shape[];
+}
+
+// Each has a white rim, so one set of colours serves by day and by night.
+const { accentFill, navy, navyWarning, onFill, outline, rising, route } = THEMES.day.colors;
+
+function disc(radius: number, y = 0): string {
+  const arc = `a${radius} ${radius} 0 1 0`;
+  return `M${-radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
+}
+
+function rimmed(d: string, fill: string, strokeWidth = 2): Shape {
+  return { d, fill, stroke: onFill, strokeWidth };
+}
+
+function stroked(d: string, stroke: string, strokeWidth: number): Shape {
+  return { d, fill: 'none', stroke, strokeWidth };
+}
+
+function centred(side: number, ...shapes: Shape[]): MarkerArt {
+  return { width: side, height: side, top: side / 2, shapes };
+}
+
+/** A drop that stands on its point. `emblem` is given the height of the middle of its head. */
+function drop(radius: number, fill: string, emblem: (y: number) => Shape[]): MarkerArt {
+  const y = -Math.round(radius * 1.7);
+  const [waistX, waistY, hipY] = [radius * 0.4, y * 0.3, y * 0.62];
+  const body =
+    `M0 0C${-waistX} ${waistY} ${-radius} ${hipY} ${-radius} ${y}` +
+    `a${radius} ${radius} 0 1 1 ${2 * radius} 0C${radius} ${hipY} ${waistX} ${waistY} 0 0Z`;
+  const top = radius - y + 2;
+  return {
+    width: 2 * radius + 4,
+    height: top + 2,
+    top,
+    shapes: [rimmed(body, fill), ...emblem(y)],
+  };
+}
+
+const CHEVRON = 'M-4 2L0 -2L4 2';
+const CHEQUERS = 'M0 0V-11A11 11 0 0 1 7.8 -7.8ZM0 0H11A11 11 0 0 1 7.8 7.8Z';
+const MORE_CHEQUERS = 'M0 0V11A11 11 0 0 1 -7.8 7.8ZM0 0H-11A11 11 0 0 1 -7.8 -7.8Z';
+
+/** Google's map on Android shows these as picture files, which dev/assets/markers.ts makes. */
+export const MARKER_ART: Record<MarkerName, MarkerArt> = {
+  poi: drop(12, navy, (y) => [{ d: disc(4.5, y), fill: onFill }]),
+  target: drop(16, navyWarning, (y) => [
+    stroked(disc(8.5, y), navy, 2.5),
+    { d: disc(3.5, y), fill: navy },
+  ]),
+  picked: drop(16, accentFill, (y) => [stroked(`${disc(5.5, y - 1)}M4 ${y + 3}l4 4`, onFill, 2.5)]),
+  waypoint: drop(10, route, (y) => [{ d: `M0 ${y - 5}l5 5l-5 5l-5 -5Z`, fill: onFill }]),
+  // The start is the smaller, so on a loop it sits inside the chequered ring of the end.
+  start: centred(20, rimmed(disc(7.5), rising), { d: 'M-2 -3.5L4 0L-2 3.5Z', fill: onFill }),
+  end: centred(
+    28,
+    { d: disc(13.5), fill: onFill },
+    { d: CHEQUERS + MORE_CHEQUERS, fill: navy },
+    stroked(disc(11.25), navy, 1.5),
+    rimmed(disc(6), navy, 1.5),
+    { d: 'M-2.5 -2.5h5v5h-5Z', fill: onFill },
+  ),
+  direction: centred(16, stroked(CHEVRON, route, 6), stroked(CHEVRON, onFill, 2.25)),
+  rider: centred(44, rimmed(disc(9.5), accentFill, 3)),
+  riderHeading: centred(
+    44,
+    rimmed('M0 -20L8.5 -7H-8.5Z', accentFill, 1.5),
+    rimmed(disc(9.5), accentFill, 3),
+  ),
+  riderStale: centred(44, rimmed(disc(9.5), outline, 3)),
+};
+
+export function viewBoxOf({ width, height, top }: MarkerArt): string {
+  return `${-width / 2} ${-top} ${width} ${height}`;
+}
+
+export function riderLook({ isStale, headingDeg }: RiderPosition): {
+  marker: MarkerName;
+  label: string;
+  accuracyFill: string;
+} {
+  if (isStale) {
+    return {
+      marker: 'riderStale',
+      label: 'Your last known position',
+      accuracyFill: `${outline}33`,
+    };
+  }
+  const marker = headingDeg === null ? 'rider' : 'riderHeading';
+  return { marker, label: 'Your position', accuracyFill: `${THEMES.day.colors.accentRing}33` };
+}

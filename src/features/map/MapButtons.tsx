@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { RoundButton } from '../../components/ui/RoundButton';
+import { useStoreInView } from '../../hooks/useInView';
+import { useServices } from '../../hooks/useServices';
+import { CompassButton } from './CompassButton';
+import { readMapButtons } from './mapButtonStates';
+
+export function MapButtons({ isRow }: { isRow: boolean }): ReactNode {
+  const { map, settings, notices } = useServices();
+  const state = useStoreInView(map.view, ({ tracking }) => readMapButtons(tracking));
+  const { canZoomIn, canZoomOut, isWaiting, ...recentre } = state;
+
+  function startTracking(): void {
+    void settings.update({ tracking: true });
+    if (isWaiting)
+      notices.tell('Waiting for GPS', 'The map will centre on you once you are found.');
+  }
+
+  return (
+    <View style={styles.buttons(isRow)}>
+      <CompassButton />
+      <RoundButton
+        icon="add"
+        label="Zoom in"
+        disabled={!canZoomIn}
+        onPress={() => map.steer({ kind: 'zoom', steps: 1 })}
+      />
+      <RoundButton
+        icon="remove"
+        label="Zoom out"
+        disabled={!canZoomOut}
+        onPress={() => map.steer({ kind: 'zoom', steps: -1 })}
+      />
+      <RoundButton {...recentre} onPress={startTracking} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  buttons: (isRow: boolean) => ({
+    flexDirection: isRow ? 'row' : 'column',
+    alignSelf: 'flex-end',
+    gap: theme.space.sm,
+  }),
+}));

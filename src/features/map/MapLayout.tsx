@@ -1,0 +1,99 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useSize } from '../../components/map/useSize';
+import { useServices } from '../../hooks/useServices';
+import { useSetting } from '../../hooks/useSetting';
+import { METRICS } from '../../theme/tokens';
+import { MapButtons } from './MapButtons';
+
+const { space, size } = METRICS;
+
+/** Google's logo lies in the bottom left corner of the open part of the map. */
+const LOGO_ROOM = 36;
+
+const CONTROL_ROW = size.target + space.sm;
+
+/** The target's chip, and four buttons beneath it. */
+const HEIGHT_FOR_COLUMN = 5 * CONTROL_ROW + space.md;
+
+/** With less, the route's chip would lie on the very place that the map is showing. */
+const HEIGHT_FOR_ROUTE_CHIP = 2 * (2 * CONTROL_ROW + space.md);
+
+interface Props extends PropsWithChildren {
+  /** Is told how much of the map's foot the cards cover. */
+  renderMap(bottomInset: number): ReactNode;
+  searchBar: ReactNode;
+  menuButton: ReactNode;
+  targetChip: ReactNode;
+  routeChip: ReactNode;
+  cards: ReactNode;
+}
+
+/** Places everything around and over the map. The children lie over all of the map's area. */
+export function MapLayout(props: Props): ReactNode {
+  const { map } = useServices();
+  const showsSearch = useSetting('showSearch');
+  const [open, onOpenLayout] = useSize();
+  const [cards, onCardsLayout] = useSize();
+  const openHeight = open?.height ?? Infinity;
+  const isShort = openHeight < HEIGHT_FOR_COLUMN;
+
+  useEffect(() => {
+    if (open) map.resize(open);
+  }, [map, open]);
+
+  return (
+    <>
+      {showsSearch && (
+        <View style={styles.bar}>
+          {props.searchBar}
+          {props.menuButton}
+        </View>
+      )}
+      <View testID="map-area" style={styles.area}>
+        {props.renderMap(cards?.height ?? 0)}
+        <View style={styles.open} onLayout={onOpenLayout}>
+          <View style={styles.row}>
+            <View style={styles.slot}>{props.targetChip}</View>
+            {!showsSearch && props.menuButton}
+          </View>
+          <View style={isShort ? styles.stack : styles.row}>
+            <View style={isShort ? styles.stack : [styles.slot, styles.aboveLogo]}>
+              {openHeight >= HEIGHT_FOR_ROUTE_CHIP && props.routeChip}
+            </View>
+            <MapButtons isRow={isShort} />
+          </View>
+        </View>
+        <View style={styles.cards} onLayout={onCardsLayout}>
+          {props.cards}
+        </View>
+        {props.children}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  area: { flex: 1, overflow: 'hidden' },
+  open: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+    pointerEvents: 'box-none',
+  },
+  row: { flexDirection: 'row', gap: space.sm, pointerEvents: 'box-none' },
+  stack: { gap: space.sm, pointerEvents: 'box-none' },
+  slot: { flex: 1, pointerEvents: 'box-none' },
+  aboveLogo: { justifyContent: 'flex-end', paddingBottom: LOGO_ROOM - space.sm },
+  cards: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+});

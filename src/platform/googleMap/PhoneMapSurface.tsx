@@ -1,0 +1,38 @@
+import Constants from 'expo-constants';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { Platform } from 'react-native';
+import { PlainSurface } from '../../components/map/PlainSurface';
+import type { SurfaceProps } from '../../components/map/surface';
+import { GoogleSurface } from './GoogleSurface';
+
+/** Google's view draws no line until it is ready, which on iOS can wait for a connection. */
+const PATIENCE_MS = 4000;
+
+/** Google's map where it works, and the plain one where it does not. */
+export function PhoneMapSurface(props: SurfaceProps): ReactNode {
+  const plain = <PlainSurface {...props} />;
+  // Without a key, Android crashes as soon as the view is mounted.
+  if (!Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Platform.OS]) return plain;
+  return (
+    <ErrorBoundary fallback={plain}>
+      <GoogleOnceReady {...props} />
+    </ErrorBoundary>
+  );
+}
+
+/** A late view stays mounted beneath the plain one, and takes over when it is ready after all. */
+function GoogleOnceReady(props: SurfaceProps): ReactNode {
+  const [state, setState] = useState<'loading' | 'late' | 'ready'>('loading');
+  useEffect(() => {
+    if (state !== 'loading') return undefined;
+    const timer = setTimeout(() => setState('late'), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, [state]);
+  return (
+    <>
+      <GoogleSurface {...props} isReady={state === 'ready'} onReady={() => setState('ready')} />
+      {state === 'late' && <PlainSurface {...props} />}
+    </>
+  );
+}
