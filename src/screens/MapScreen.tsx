@@ -1,31 +1,58 @@
-import type { ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Page } from '../components/ui/Page';
+import { RoundButton } from '../components/ui/RoundButton';
+import type { LatLon } from '../domain/geo';
 import { FigureStrip } from '../features/map/FigureStrip';
 import { LiveMap } from '../features/map/LiveMap';
 import { MapLayout } from '../features/map/MapLayout';
-import { OptionsButton } from '../features/options/OptionsButton';
+import { MapMenu } from '../features/map/MapMenu';
+import { PoiSheet } from '../features/pois/PoiSheet';
+import type { PoiStep } from '../features/pois/poiStep';
+import { TargetChip } from '../features/pois/TargetChip';
 import { RouteChip } from '../features/route/RouteChip';
-
-const ignore = (): void => undefined;
+import { PickedPlaceCard } from '../features/search/PickedPlaceCard';
+import { SearchBar } from '../features/search/SearchBar';
+import { SearchOverlay } from '../features/search/SearchOverlay';
+import { useServices } from '../hooks/useServices';
 
 export function MapScreen(): ReactNode {
+  const { search } = useServices();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [step, setStep] = useState<PoiStep | null>(null);
+  const offerPoi = useCallback((at: LatLon) => setStep({ kind: 'pressed', at }), []);
+  const openPoi = useCallback((id: string) => setStep({ kind: 'poi', id }), []);
+
+  function openMenu(): void {
+    search.close();
+    setIsMenuOpen(true);
+  }
+
   return (
     <Page>
       <MapLayout
         renderMap={(bottomInset) => (
           <LiveMap
             bottomInset={bottomInset}
-            pressedAt={null}
-            onLongPress={ignore}
-            onPoiPress={ignore}
+            pressedAt={step?.kind === 'pressed' ? step.at : null}
+            onLongPress={offerPoi}
+            onPoiPress={openPoi}
           />
         )}
-        searchBar={null}
-        menuButton={<OptionsButton />}
-        targetChip={null}
+        searchBar={<SearchBar />}
+        menuButton={<RoundButton icon="ellipsis-horizontal" label="Map menu" onPress={openMenu} />}
+        targetChip={<TargetChip onPress={openPoi} />}
         routeChip={<RouteChip />}
-        cards={<FigureStrip />}
-      />
+        cards={
+          <>
+            <PickedPlaceCard />
+            <FigureStrip />
+          </>
+        }
+      >
+        <SearchOverlay />
+      </MapLayout>
+      {isMenuOpen && <MapMenu onPoiStep={setStep} onClose={() => setIsMenuOpen(false)} />}
+      <PoiSheet step={step} onStep={setStep} />
     </Page>
   );
 }

@@ -17,7 +17,7 @@ export function useScenery(pressedAt: LatLon | null): Scenery {
   }));
   const { route: followed } = useStoreInView(services.route.followed, (state) => state);
   const { pois } = useStoreInView(services.pois.store, (state) => state);
-  const place = null;
+  const { place } = useStoreInView(services.search.picked, (state) => state);
 
   const allPins = useMemo(() => {
     const picked = pressedAt ? { ...pressedAt, name: 'New POI' } : place;

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+import { Card } from '../../components/ui/Card';
+import { Divided } from '../../components/ui/Divided';
+import { IconRow } from '../../components/ui/IconRow';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { useInView } from '../../hooks/useInView';
+import { useServices } from '../../hooks/useServices';
+import { useSetting } from '../../hooks/useSetting';
+import type { PoiStep } from '../pois/poiStep';
+import { useBackButton } from '../search/useBackButton';
+
+const WIDTH = 288;
+
+interface Props {
+  onPoiStep(step: PoiStep): void;
+  onClose(): void;
+}
+
+/** A popover rather than a sheet, because iOS cannot open a POI sheet while another closes. */
+export function MapMenu({ onPoiStep, onClose }: Props): ReactNode {
+  const { map, settings } = useServices();
+  const navigation = useNavigation();
+  const isInView = useInView();
+
+  useBackButton(onClose);
+  useEffect(() => {
+    if (!isInView) onClose();
+  }, [isInView, onClose]);
+
+  const closeAnd =
+    <Args extends unknown[]>(act: (...args: Args) => unknown) =>
+    (...args: Args): void => {
+      onClose();
+      act(...args);
+    };
+
+  return (
+    <View role="dialog" aria-label="Map menu" style={styles.stage} onAccessibilityEscape={onClose}>
+      <Pressable role="button" aria-label="Close menu" style={styles.scrim} onPress={onClose} />
+      <Card style={styles.card(useSafeAreaInsets().top)}>
+        <ScrollView>
+          <Divided>
+            <SwitchRow
+              icon="navigate-outline"
+              title="Tracking"
+              isOn={useSetting('tracking')}
+              onChange={closeAnd((tracking) => settings.update({ tracking }))}
+            />
+            <SwitchRow
+              icon="search-outline"
+              title="Show search"
+              isOn={useSetting('showSearch')}
+              onChange={closeAnd((showSearch) => settings.update({ showSearch }))}
+            />
+            <IconRow
+              icon="scan-outline"
+              title="Show whole ride"
+              onPress={closeAnd(map.showWholeRide)}
+            />
+            <IconRow
+              icon="bookmarks-outline"
+              title="Manage POIs"
+              onPress={closeAnd(() => onPoiStep({ kind: 'list' }))}
+            />
+            <IconRow
+              icon="location-outline"
+              title="Add POI at my position"
+              onPress={closeAnd(() => onPoiStep({ kind: 'here' }))}
+            />
+            <IconRow
+              icon="keypad-outline"
+              title="Add POI by coordinates"
+              onPress={closeAnd(() => onPoiStep({ kind: 'typed' }))}
+            />
+            <IconRow
+              icon="options-outline"
+              title="Options"
+              onPress={closeAnd(() => navigation.navigate('Options'))}
+            />
+          </Divided>
+        </ScrollView>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  stage: {
+    ...StyleSheet.absoluteFillObject,
+    alignItems: 'flex-end',
+    paddingHorizontal: theme.space.lg,
+    paddingVertical: theme.space.sm,
+  },
+  scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: theme.colors.scrim },
+  card: (insetTop: number) => ({
+    flexShrink: 1,
+    width: WIDTH,
+    marginTop: insetTop,
+    paddingHorizontal: theme.space.md,
+    paddingVertical: theme.space.xs,
+    borderRadius: theme.radius.sheet,
+  }),
+}));
