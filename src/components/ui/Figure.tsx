@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { DASH } from '../../lib/format';
 import type { ColorName } from '../../theme/tokens';
 import { FIGURE_TRACKING_EM, fitFigurePt, UNIT_GAP, unitPtFor } from './figureSize';
 
@@ -26,7 +27,10 @@ export function Figure({
   const fittedPt = fitFigurePt({ value, unit }, pt, maxWidth);
   return (
     <View style={styles.line}>
-      <Text allowFontScaling={false} style={styles.value(fittedPt, color)}>
+      <Text
+        allowFontScaling={false}
+        style={styles.value(fittedPt, value === DASH ? unitColor : color)}
+      >
         {value}
       </Text>
       {!!unit && (

@@ -16,6 +16,7 @@ import type { TileLayout } from './tileLayout';
 import { describeClimb, TOTAL_TILES, type TileReading } from './tileReadings';
 
 const ARROW_GAP = 4;
+const LEAST_ARROW = 24;
 
 interface TotalTileProps {
   name: keyof typeof TOTAL_TILES;
@@ -48,7 +49,7 @@ interface TileProps extends TileReading {
 
 function Tile({ label, value, unit, spoken, note, shape, layout }: TileProps): ReactNode {
   const pt = useSetting('mainFontPt');
-  const arrowSize = clamp(pt + 4, 24, 64);
+  const arrowSize = clamp(pt + 4, LEAST_ARROW, 64);
   const maxWidth = layout.innerWidth - (shape ? arrowSize + ARROW_GAP : 0);
   return (
     <Card style={styles.tile(layout.columns, layout.padding)}>
@@ -71,7 +72,8 @@ const styles = StyleSheet.create((theme) => ({
   tile: (columns: number, padding: number) => ({
     flexGrow: 1,
     flexBasis: columns === 2 ? 0 : 'auto',
-    justifyContent: 'center',
+    // Notes wrap on a narrow phone, and centring would put neighbours' figures out of line.
+    justifyContent: padding < theme.space.lg ? 'flex-start' : 'center',
     paddingHorizontal: padding,
     paddingVertical: theme.space.sm,
   }),
@@ -79,6 +81,7 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    minHeight: LEAST_ARROW,
     marginVertical: theme.space.xs,
   },
 }));

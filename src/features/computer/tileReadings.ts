@@ -1,5 +1,6 @@
 import type { LiveFigures } from '../../domain/ride/types';
 import type { Units } from '../../domain/settings';
+import type { Totals } from '../../domain/track';
 import {
   DASH,
   durationOf,
@@ -11,7 +12,8 @@ import {
   type Quantity,
 } from '../../lib/format';
 
-export interface TileFacts extends Pick<LiveFigures, 'totals'> {
+interface TileFacts {
+  totals: Totals;
   units: Units;
   weightKg: number;
 }
@@ -45,13 +47,17 @@ export const TOTAL_TILES = {
   calories: ({ totals, units, weightKg }) => ({
     label: 'Calories',
     ...energyOf(totals.caloriesKcal),
-    note: `Estimated for ${formatWeight(weightKg, units)}`,
+    note: `${withUnit(energyOf(kcalPerHour(totals)))} an hour\nEstimated for ${formatWeight(weightKg, units)}`,
   }),
 } satisfies Record<string, (facts: TileFacts) => TileReading>;
+
+function kcalPerHour({ caloriesKcal, movingTimeS }: Totals): number {
+  return movingTimeS > 0 ? (caloriesKcal * 3600) / movingTimeS : 0;
+}
 
 /** "−3% · 184 m climbed". */
 export function describeClimb({ totals, gradientPct }: LiveFigures, units: Units): string {
   const sign = gradientPct !== null && gradientPct >= 0.5 ? '+' : '';
-  const gradient = gradientPct === null ? DASH : `${sign}${formatNumber(gradientPct)}%`;
-  return `${gradient} · ${withUnit(quantityOf('elevation', totals.elevGainM, units))} climbed`;
+  const gradient = gradientPct === null ? DASH : sign + formatNumber(gradientPct);
+  return `${gradient}% · ${withUnit(quantityOf('elevation', totals.elevGainM, units))} climbed`;
 }
