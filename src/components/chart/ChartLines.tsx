@@ -28,6 +28,7 @@ export function ChartLines({ points, breaks, layout, lineWidth }: Props): ReactN
     value: plot.bottom - toY(siValue),
     spacing: (xs[index + 1] ?? lastX) - (xs[index] ?? lastX),
   });
+  const line = points.map(({ y }) => y).map(itemOf);
   const gaps = breaks.map((at) => ({ startIndex: at - 1, endIndex: at, color: 'transparent' }));
   const dashWidth = clamp(lineWidth * 0.4, 1, 3);
   // Values are heights in pixels. The library puts zero one pixel above the foot of its box.
@@ -39,22 +40,25 @@ export function ChartLines({ points, breaks, layout, lineWidth }: Props): ReactN
       initialSpacing={firstX}
       spacing={lastX - firstX}
       endSpacing={PLOT_MARGIN}
-      data2={points.map(({ y }) => y).map(itemOf)}
-      color2={colors.accent}
-      thickness2={lineWidth}
-      strokeLinecap2="round"
-      lineSegments2={gaps}
+      // The area is a series of its own: with `lineSegments`, the library writes it an invalid path.
+      data2={line}
+      color2="transparent"
       areaChart2
       startFillColor2={colors.accent}
       endFillColor2={colors.accent}
       startOpacity2={0.22}
       endOpacity2={0.03}
-      data3={points.flatMap(({ threshold }) => threshold ?? []).map(itemOf)}
-      color3={colors.text}
-      thickness3={dashWidth}
-      strokeDashArray3={[2 + 2 * dashWidth, 2 + dashWidth]}
-      strokeLinecap3="butt"
+      data3={line}
+      color3={colors.accent}
+      thickness3={lineWidth}
+      strokeLinecap3="round"
       lineSegments3={gaps}
+      data4={points.flatMap(({ threshold }) => threshold ?? []).map(itemOf)}
+      color4={colors.text}
+      thickness4={dashWidth}
+      strokeDashArray4={[2 + 2 * dashWidth, 2 + dashWidth]}
+      strokeLinecap4="butt"
+      lineSegments4={gaps}
       width={plot.right + PLOT_MARGIN}
       height={height}
       maxValue={height}

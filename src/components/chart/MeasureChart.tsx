@@ -3,7 +3,13 @@ import { View, type LayoutChangeEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ChartAxes } from './ChartAxes';
 import { ChartDot } from './ChartDot';
-import { breaksIn, layOutChart, type ChartData, type ChartFrame } from './chartLayout';
+import {
+  breaksIn,
+  layOutChart,
+  minChartHeight,
+  type ChartData,
+  type ChartFrame,
+} from './chartLayout';
 import { ChartLines } from './ChartLines';
 import { ChartReader } from './ChartReader';
 import { ChartText } from './ChartText';
@@ -81,7 +87,7 @@ const styles = StyleSheet.create({
   chart: (fontPt: number) => ({
     flexGrow: 1,
     justifyContent: 'center',
-    minHeight: 100 + 4 * fontPt,
+    minHeight: minChartHeight(fontPt),
   }),
   lines: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   blank: { textAlign: 'center' },

@@ -61,6 +61,10 @@ const LEAST_SI_RANGE = { speed: 2.7, elevation: 16 };
 /** In seconds or metres. */
 const LEAST_X_RANGE = 30;
 
+export function minChartHeight(fontPt: number): number {
+  return 80 + 6 * fontPt;
+}
+
 export function layOutChart(data: ChartData, { width, height, fontPt }: ChartFrame): ChartLayout {
   const { perSi } = SCALES[data.measure][data.units];
   const lineHeight = fontPt * LINE_HEIGHT_EM;

@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { breaksIn, layOutChart, LINE_HEIGHT_EM, type ChartData } from '../chartLayout';
+import {
+  breaksIn,
+  layOutChart,
+  LINE_HEIGHT_EM,
+  minChartHeight,
+  type ChartData,
+} from '../chartLayout';
 
 const FRAME = { width: 324, height: 180, fontPt: 12 };
 
@@ -50,7 +56,7 @@ test('at any font size, labels stay inside the chart and clear of each other', (
   const fits = fc.property(anyChart, ({ lastX, ys, isSliding, fontPt, width, ...rest }) => {
     const xRange =
       isSliding && rest.along === 'time' ? { min: lastX, max: lastX + 300 } : undefined;
-    const frame = { width, height: 100 + 4 * fontPt, fontPt };
+    const frame = { width, height: minChartHeight(fontPt), fontPt };
     const { xTicks, yTicks } = layOutChart(chartOf(lastX, ys, { ...rest, xRange }), frame);
     const half = (fontPt * LINE_HEIGHT_EM) / 2;
     const across = [
