@@ -2,7 +2,7 @@ import type { LatLon } from '../geo';
 import { readPair } from './pair';
 
 const LINK =
-  /(?<![\w.-])(?:[a-z]+:\/\/|geo: ?(?=[-+\d])|google\.navigation:|www\.|(?:[\w-]+\.)+[a-z]{2,3}[/?#])(?:, (?=-?\d+\.\d)|[^\s<>])*/i;
+  /(?<![\w.-])(?:[a-z]+:\/\/|geo: ?(?=[-+\d])|(?:www|maps|google)\.(?=\w)|(?:[\w-]+\.)+(?:com|org|net|gl|cz)[/?#])(?:, (?=-?\d+\.\d)|[^\s<>])*/i;
 
 const SITE = /^(?:https?:\/\/)?([^/?#:]*)/;
 
@@ -37,7 +37,7 @@ const readPlainPair = latThenLon('^%, ?%$');
 function typedInto(part: RegExp): Reader {
   return (link) =>
     firstOf(link.matchAll(part), ([, value = '']) => {
-      const text = value.replace(/\+/g, ' ').replace(/^.*@|\(.*/g, '');
+      const text = value.replace(/[+_]/g, ' ').replace(/^.*@|\(.*/g, '');
       return readPlainPair(text.trim()) ?? readPair(text);
     });
 }
@@ -49,7 +49,9 @@ const DIRECTIONS = /\/dir(?:ections)?\b|[?&](?:daddr|destination)=/;
 
 const DESTINATIONS = [
   typedInto(/[?&](?:daddr|destination|to)=(?:ll\.)?([^&#]*)/g),
-  typedInto(/\/dir\/(?:[^/@]*\/)*([^/@?]+)(?:\/@|\/data=|\/?(?:\?|$))/g),
+  typedInto(
+    /^(?:https?:\/\/)?[^/]*\/maps\/dir\/(?:[^/@]*\/)*([^/@?]+)(?:\/@|\/data=|\/?(?:\?|$))/g,
+  ),
   latThenLon('[?&]route=[^&#]*;%,%'),
 ];
 
@@ -79,6 +81,7 @@ const SITES: [RegExp, Reader[]][] = [
     [lonThenLat('[?&](?:pt|whatshere\\[point\\]|poi\\[point\\])=%,%'), lonThenLat('[?&]ll=%,%')],
   ],
   [/(?:^|\.)mapy\.(?:cz|com)$/, [lonThenLat('[?&]id=%,%'), parameters('y', 'x')]],
+  [/^geohack\./, [typedInto(/[?&]params=([\d._]+[ns][\d._]+[ew])/g)]],
 ];
 
 /** Separates the first link from the words around it. */
