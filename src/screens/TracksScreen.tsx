@@ -1,10 +1,19 @@
 import type { ReactNode } from 'react';
 import { Page, TitleBar } from '../components/ui/Page';
+import { ImportButton } from '../features/tracks/ImportButton';
+import { ImportProgressCard } from '../features/tracks/ImportProgressCard';
+import { RouteOfferCard } from '../features/tracks/RouteOfferCard';
+import { TrackList } from '../features/tracks/TrackList';
 
 export function TracksScreen(): ReactNode {
   return (
     <Page>
-      <TitleBar title="Tracks" />
+      <TitleBar title="Tracks">
+        <ImportButton />
+      </TitleBar>
+      <ImportProgressCard />
+      <RouteOfferCard />
+      <TrackList />
     </Page>
   );
 }

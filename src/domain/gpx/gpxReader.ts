@@ -98,7 +98,7 @@ export function createGpxReader(): GpxReader {
       xml.finish();
       if (!hasRoot) throw new Error('The document is empty');
       const [title] = names.gpx;
-      if (lineKind === 'wpt') return { name: title ?? '', waypoints: [] };
+      if (lineKind === null || lineKind === 'wpt') return { name: title ?? '', waypoints: [] };
       const [first, second] = lineKind === 'trkpt' ? names.trk : names.rte;
       // A tour of several stages is not called after its first.
       return { name: (second ? (title ?? first) : (first ?? title)) ?? '', waypoints };

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon } from '../../components/ui/Icon';
+import { ThemedText } from '../../components/ui/ThemedText';
+import { Touchable } from '../../components/ui/Touchable';
+
+export function FollowingRow(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      aria-label="Following. Show on map"
+      onPress={() => navigation.navigate('Panes', { screen: 'Map' }, { pop: true })}
+      style={styles.row}
+    >
+      <Icon name="navigate" size={18} color="falling" />
+      <ThemedText medium color="falling" style={styles.state}>
+        Following
+      </ThemedText>
+      <ThemedText size="label">Show on map</ThemedText>
+      <Icon name="chevron-forward" size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.sm,
+    minHeight: theme.size.target,
+    paddingHorizontal: theme.space.lg,
+    backgroundColor: theme.colors.fallingTint,
+  },
+  state: { flex: 1 },
+}));

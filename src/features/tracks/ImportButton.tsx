@@ -1,0 +1,16 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ActionButton } from '../../components/ui/ActionButton';
+import { useServices } from '../../hooks/useServices';
+
+export function ImportButton(): ReactNode {
+  const picking = useMutation({ mutationFn: useServices().tracks.pickAndImport });
+  return (
+    <ActionButton
+      label="Import GPX"
+      icon="download-outline"
+      isBusy={picking.isPending}
+      onPress={() => picking.mutate()}
+    />
+  );
+}

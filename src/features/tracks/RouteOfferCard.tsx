@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { ActionButton } from '../../components/ui/ActionButton';
+import { Card } from '../../components/ui/Card';
+import { ThemedText } from '../../components/ui/ThemedText';
+import { useStoreInView } from '../../hooks/useInView';
+import { useServices } from '../../hooks/useServices';
+
+/** A card and not a sheet: it can follow the file picker at once, which iOS would not present over. */
+export function RouteOfferCard(): ReactNode {
+  const { tracks } = useServices();
+  const offered = useStoreInView(tracks.routeOffer, (offer) => offer.track);
+  if (!offered) return null;
+  return (
+    <Card style={styles.card}>
+      <View accessible role="alert">
+        <ThemedText size="heading" medium>
+          Change route during the ride?
+        </ThemedText>
+        <ThemedText size="label" color="quiet" numberOfLines={2}>
+          The red line would become “{offered.name}”.
+        </ThemedText>
+      </View>
+      <View style={styles.choices}>
+        <ActionButton
+          label="Keep route"
+          look="quiet"
+          onPress={tracks.declineOffer}
+          style={styles.choice}
+        />
+        <ActionButton
+          label="Follow new"
+          onPress={() => void tracks.follow(offered.id)}
+          style={styles.choice}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: {
+    gap: theme.space.md,
+    marginHorizontal: theme.space.lg,
+    marginBottom: theme.space.sm,
+    borderColor: theme.colors.accent,
+  },
+  choices: { flexDirection: 'row', gap: theme.space.sm },
+  choice: { flex: 1 },
+}));
