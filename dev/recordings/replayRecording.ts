@@ -1,3 +1,4 @@
+import { clamp } from '../../src/domain/numbers';
 import {
   createRide,
   pauseRide,
@@ -8,7 +9,7 @@ import {
 } from '../../src/domain/ride/ride';
 import type { Arrow, RideRules } from '../../src/domain/ride/types';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
-import { NO_TOTALS, type Totals } from '../../src/domain/track';
+import type { Totals } from '../../src/domain/track';
 import type { RecordedFix } from './readRecording';
 
 interface Replay extends Totals {
@@ -24,21 +25,23 @@ const RULES: RideRules = { ...DEFAULT_SETTINGS, speedBeep: true, elevBeep: true 
 export function replayRecording(fixes: readonly RecordedFix[]): Replay {
   const beepCounts = { speed: 0, elevation: 0 };
   const trace: Replay['trace'] = [];
-  let ride = createRide();
-  let totals = NO_TOTALS;
-  let previous: RecordedFix | undefined;
-  for (const fix of fixes) {
-    if (!previous) ride = startRide(ride, fix.epochMs);
-    else if (fix.segment !== previous.segment) {
-      ride = resumeRide(pauseRide(ride, previous.epochMs), fix.epochMs);
-    }
-    const step = stepRide(ride, fix, RULES, fix.epochMs);
-    const figures = readRide(step.ride, RULES, fix.epochMs);
+  let nowMs = fixes[0]?.epochMs ?? 0;
+  let ride = startRide(createRide(), nowMs);
+  for (const [index, fix] of fixes.entries()) {
+    if (index > 0 && fix.segment !== fixes[index - 1]?.segment) ride = pauseRide(ride, nowMs);
+    nowMs = clockAt(nowMs, fix, fixes[index + 1]);
+    const step = stepRide(resumeRide(ride, nowMs), fix, RULES, nowMs);
+    const { speed, elevation } = readRide(step.ride, RULES, nowMs);
     for (const { measure } of step.beeps) beepCounts[measure] += 1;
-    trace.push([figures.speed.value, figures.speed.arrow, figures.elevation.arrow]);
+    trace.push([speed.value, speed.arrow, elevation.arrow]);
     ride = step.ride;
-    totals = figures.totals;
-    previous = fix;
   }
+  const { totals } = readRide(ride, RULES, nowMs);
   return { ...totals, speedBeeps: beepCounts.speed, elevBeeps: beepCounts.elevation, trace };
+}
+
+/** Each row's time, except that a real clock follows no row that is out of order. */
+function clockAt(nowMs: number, fix: RecordedFix, next: RecordedFix | undefined): number {
+  const latestMs = next && next.epochMs > nowMs ? next.epochMs : Infinity;
+  return clamp(fix.epochMs, nowMs, latestMs);
 }

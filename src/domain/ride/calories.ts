@@ -1,15 +1,16 @@
+import type { Effort } from './movingTime';
 import type { CalorieBurn } from './types';
 
 const HOUR_MS = 3_600_000;
 
-/** The energy of `movingS` seconds of riding that ended at `endEpochMs`, split by local hour. */
+/** The energy of a spell of riding that ended at `endEpochMs`, split by local hour. */
 export function burnsOf(
+  { movingS, coveredM }: Effort,
   endEpochMs: number,
-  movingS: number,
-  speedMs: number,
   weightKg: number,
 ): CalorieBurn[] {
-  const kcalPerMinute = (metAt(speedMs) * weightKg * 3.5) / 200;
+  if (movingS === 0) return [];
+  const kcalPerMinute = (metAt(coveredM / movingS) * weightKg * 3.5) / 200;
   const burns: CalorieBurn[] = [];
   let fromMs = endEpochMs - movingS * 1000;
   while (fromMs < endEpochMs) {

@@ -53,6 +53,11 @@ export function rollingAverage(history: History, measure: Measure, windowS: numb
   return area / (last.epochMs - fromMs) / PARTS_PER_UNIT;
 }
 
+export function historySpanS(history: History, measure: Measure): number {
+  const samples = history[measure];
+  return ((samples[samples.length - 1]?.epochMs ?? 0) - (samples[0]?.epochMs ?? 0)) / 1000;
+}
+
 function extend(samples: readonly Sample[], epochMs: number, value: number | null): Sample[] {
   const kept = samples.slice(indexAtOrAfter(samples, epochMs - HISTORY_S * 1000));
   if (value === null) return kept;

@@ -1,0 +1,123 @@
+import type { RidePoint } from '../track';
+import { CLOCK_TOLERANCE_MS, NO_SKEW, type ClockSkew } from './clockSkew';
+import type { Strays } from './gates';
+import type { Rider } from './rider';
+import { extendHistory, NO_HISTORY, type History } from './rollingAverage';
+import { NO_SIGNALS, type Signals } from './signals';
+import { NO_TALLY, type Tally } from './tally';
+import type { RidePhase } from './types';
+
+/** Plain data of a bounded size. All but `history` is stored as JSON while a ride is open. */
+export interface Ride {
+  phase: RidePhase;
+  /** The time of the last Start or Resume. */
+  sinceMs: number;
+  /** Elapsed time before that. */
+  earlierMs: number;
+  tally: Tally;
+  /** The segment of the last stored point, or -1. */
+  segment: number;
+  /** The next point may be joined to the last one. */
+  isJoined: boolean;
+  riddenWhilePausedM: number;
+  /** The phone's clock when it was last looked at. */
+  clockMs: number;
+  skew: ClockSkew;
+  /** The last sign of life from the receiver, whether or not that fix passed. */
+  heard: { epochMs: number; isGood: boolean } | null;
+  rider: Rider | null;
+  strays: Strays | null;
+  history: History;
+  signals: Signals;
+}
+
+const NOTHING_RIDDEN = {
+  earlierMs: 0,
+  tally: NO_TALLY,
+  segment: -1,
+  isJoined: false,
+  riddenWhilePausedM: 0,
+} satisfies Partial<Ride>;
+
+const NOTHING_SEEN = {
+  heard: null,
+  rider: null,
+  strays: null,
+  history: NO_HISTORY,
+  signals: NO_SIGNALS,
+} satisfies Partial<Ride>;
+
+export function createRide(): Ride {
+  return {
+    phase: 'idle',
+    sinceMs: 0,
+    clockMs: 0,
+    skew: NO_SKEW,
+    ...NOTHING_RIDDEN,
+    ...NOTHING_SEEN,
+  };
+}
+
+export function startRide(ride: Ride, epochMs: number): Ride {
+  if (ride.phase !== 'idle') return ride;
+  return { ...atTime(ride, epochMs), ...NOTHING_RIDDEN, phase: 'recording', sinceMs: epochMs };
+}
+
+export function pauseRide(ride: Ride, epochMs: number): Ride {
+  if (ride.phase !== 'recording') return ride;
+  const timed = atTime(ride, epochMs);
+  return {
+    ...timed,
+    phase: 'paused',
+    earlierMs: elapsedMs(timed, epochMs),
+    isJoined: false,
+    riddenWhilePausedM: 0,
+  };
+}
+
+export function resumeRide(ride: Ride, epochMs: number): Ride {
+  if (ride.phase !== 'paused') return ride;
+  return { ...atTime(ride, epochMs), phase: 'recording', sinceMs: epochMs };
+}
+
+export function stopRide(ride: Ride, epochMs: number): Ride {
+  if (ride.phase === 'idle') return ride;
+  return { ...pauseRide(ride, epochMs), phase: 'idle' };
+}
+
+/** The app died. Pauses a restored ride as of its checkpoint, which leaves the dead time out. */
+export function interruptRide(ride: Ride): Ride {
+  return pauseRide(ride, ride.clockMs);
+}
+
+export function checkpointOf(ride: Ride, nowMs: number): string {
+  const { history, ...stored } = atTime(ride, nowMs);
+  return JSON.stringify(stored);
+}
+
+/** `recentPoints` are those within `HISTORY_S` of the last stored one, oldest first. */
+export function restoreRide(checkpoint: string, recentPoints: readonly RidePoint[]): Ride {
+  const stored = JSON.parse(checkpoint) as Omit<Ride, 'history'>;
+  const history = stored.isJoined ? recentPoints.reduce(extendHistory, NO_HISTORY) : NO_HISTORY;
+  return { ...stored, history };
+}
+
+export function elapsedMs({ phase, earlierMs, sinceMs }: Ride, nowMs: number): number {
+  return earlierMs + (phase === 'recording' ? Math.max(0, nowMs - sinceMs) : 0);
+}
+
+/**
+ * Notes the time. If the clock has been set back, every new fix would seem older than the last,
+ * so the ride keeps its figures and begins again from the next fix.
+ */
+export function atTime(ride: Ride, nowMs: number): Ride {
+  const setBackMs = ride.clockMs - nowMs;
+  if (setBackMs <= CLOCK_TOLERANCE_MS) return { ...ride, clockMs: nowMs };
+  return {
+    ...ride,
+    ...NOTHING_SEEN,
+    isJoined: false,
+    sinceMs: ride.sinceMs - setBackMs,
+    clockMs: nowMs,
+  };
+}

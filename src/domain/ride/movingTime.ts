@@ -1,0 +1,32 @@
+export const MIN_MOVING_SPEED_MS = 0.8;
+
+/** Any slower and a bicycle is being wheeled or balanced, not ridden. */
+export const RIDING_SPEED_MS = 2.5;
+
+/** A longer step could hide a stop, so the speed at its end does not speak for all of it. */
+export const GAP_S = 3;
+
+/** A spell of riding, and the ground that its speed covers. */
+export interface Effort {
+  movingS: number;
+  coveredM: number;
+}
+
+export const NO_EFFORT: Effort = { movingS: 0, coveredM: 0 };
+
+/**
+ * How much of a step was spent moving, given the speeds at its two ends. A gap crossed at
+ * anything like those speeds is a tunnel and counts in full. Any other held a wait, and is
+ * credited only the time that its distance needs.
+ */
+export function effortOf(stepM: number, stepS: number, fromMs: number, toMs: number): Effort {
+  if (stepS <= GAP_S) {
+    return toMs >= MIN_MOVING_SPEED_MS ? { movingS: stepS, coveredM: toMs * stepS } : NO_EFFORT;
+  }
+  const paceMs = Math.max(fromMs, toMs);
+  if (stepM / stepS >= Math.max(paceMs / 2, MIN_MOVING_SPEED_MS)) {
+    return { movingS: stepS, coveredM: stepM };
+  }
+  if (paceMs < MIN_MOVING_SPEED_MS) return NO_EFFORT;
+  return { movingS: stepM / Math.max(paceMs, RIDING_SPEED_MS), coveredM: stepM };
+}

@@ -1,0 +1,138 @@
+import type { RidePoint } from '../track';
+import { burnsOf } from './calories';
+import { CLOCK_TOLERANCE_MS, observeSkew } from './clockSkew';
+import {
+  addStray,
+  GOOD_ACCURACY_M,
+  isAccurate,
+  isJump,
+  isWellFormed,
+  overrulesTrack,
+  usableAltitudeM,
+} from './gates';
+import { atTime, type Ride } from './lifecycle';
+import { RIDING_SPEED_MS } from './movingTime';
+import {
+  FRESH_MS,
+  moveRider,
+  placeRider,
+  settleRider,
+  shownElevation,
+  shownSpeedMs,
+  type Move,
+  type Rider,
+} from './rider';
+import { extendHistory, NO_HISTORY } from './rollingAverage';
+import { stepSignals } from './signals';
+import { addLeg } from './tally';
+import type { Beep, CalorieBurn, Fix, RideRules } from './types';
+
+/** After this long, a fix that nothing was recorded from says little about the next one. */
+const FORGOTTEN_MS = 60_000;
+
+/** The segment that readings belong to before Start and while paused. */
+const UNRECORDED = -1;
+
+export interface RideStep {
+  ride: Ride;
+  point: RidePoint | null;
+  burns: CalorieBurn[];
+  beeps: Beep[];
+}
+
+interface Advance {
+  ride: Ride;
+  rider: Rider;
+  burns: CalorieBurn[];
+}
+
+/** Takes one fix. Figures go by the fix's time; `nowMs` only tells how late or early it came. */
+export function stepRide(before: Ride, stamped: Fix, rules: RideRules, nowMs: number): RideStep {
+  if (!isWellFormed(stamped)) return storeNothing(before);
+  const skew = observeSkew(before.skew, stamped.epochMs, nowMs);
+  const fix = cleanFix(stamped, skew.offsetMs);
+  const ride = { ...atTime(before, nowMs), skew };
+  if (fix.epochMs - nowMs > CLOCK_TOLERANCE_MS) return storeNothing(ride);
+  const latest = ride.strays?.last ?? ride.rider?.fix;
+  if (latest && fix.epochMs <= latest.epochMs) return storeNothing(ride);
+  if (nowMs - fix.epochMs < FRESH_MS) {
+    ride.heard = {
+      epochMs: fix.epochMs,
+      isGood: isAccurate(fix) && fix.accuracyM <= GOOD_ACCURACY_M,
+    };
+  }
+  if (!isAccurate(fix)) return storeNothing(ride);
+
+  const { rider } = ride;
+  if (!rider || isForgotten(ride, rider, fix))
+    return show(begin(ride, placeRider(rider, fix)), rules, nowMs);
+  if (!isJump(rider.fix, fix))
+    return show(carryOn(ride, moveRider(rider, fix), rules), rules, nowMs);
+  const strays = addStray(ride.strays, fix);
+  const trackAgeMs = ride.isJoined ? rider.fix.epochMs - rider.sinceMs : 0;
+  if (!overrulesTrack(strays, trackAgeMs)) return storeNothing({ ...ride, strays });
+  return show(begin(ride, placeRider(rider, fix)), rules, nowMs);
+}
+
+function storeNothing(ride: Ride): RideStep {
+  return { ride, point: null, burns: [], beeps: [] };
+}
+
+function cleanFix(fix: Fix, offsetMs: number): Fix {
+  const { lat, lon, accuracyM, speedMs, courseDeg } = fix;
+  const epochMs = Math.round(fix.epochMs + offsetMs);
+  return { lat, lon, epochMs, accuracyM, altM: usableAltitudeM(fix.altM), speedMs, courseDeg };
+}
+
+/** A silence in mid-ride is a tunnel. After a ride's very first fix, that fix was a cached one. */
+function isForgotten(ride: Ride, rider: Rider, fix: Fix): boolean {
+  const isFirstFix = ride.segment === 0 && rider.sinceMs === rider.fix.epochMs;
+  return fix.epochMs - rider.fix.epochMs > FORGOTTEN_MS && (!ride.isJoined || isFirstFix);
+}
+
+function isRecorded(ride: Ride, { fix }: Rider): boolean {
+  return ride.phase === 'recording' && fix.epochMs >= ride.sinceMs;
+}
+
+/** Nothing is counted on the way to this fix. While recording, it opens a segment. */
+function begin(ride: Ride, rider: Rider): Advance {
+  const isJoined = isRecorded(ride, rider);
+  const segment = isJoined ? ride.segment + 1 : ride.segment;
+  return { ride: { ...ride, segment, isJoined, history: NO_HISTORY }, rider, burns: [] };
+}
+
+function carryOn(ride: Ride, move: Move, { weightKg }: RideRules): Advance {
+  const { rider, stepM, stepS, riseM, effort } = move;
+  const speedMs = rider.standstill ? 0 : (shownSpeedMs(rider) ?? 0);
+  if (!ride.isJoined) {
+    if (isRecorded(ride, rider)) return begin(ride, settleRider(rider));
+    const riddenWhilePausedM = ride.riddenWhilePausedM + (speedMs >= RIDING_SPEED_MS ? stepM : 0);
+    return { ride: { ...ride, riddenWhilePausedM }, rider, burns: [] };
+  }
+  const burns = burnsOf(effort, rider.fix.epochMs, weightKg);
+  const tally = addLeg(ride.tally, {
+    stepM,
+    stepS,
+    riseM,
+    movingS: effort.movingS,
+    kcal: burns.reduce((sum, { kcal }) => sum + kcal, 0),
+    speedMs: rider.speed?.doubted ? null : speedMs,
+  });
+  return { ride: { ...ride, tally }, rider, burns };
+}
+
+/** Makes the point that the rider sees, and turns the arrows by it. */
+function show({ ride, rider, burns }: Advance, rules: RideRules, nowMs: number): RideStep {
+  const point: RidePoint = {
+    ...rider.position,
+    segment: ride.isJoined ? ride.segment : UNRECORDED,
+    epochMs: rider.fix.epochMs,
+    accuracyM: rider.fix.accuracyM,
+    speedMs: shownSpeedMs(rider),
+    altM: shownElevation(rider)?.altM ?? null,
+  };
+  const history = extendHistory(ride.history, point);
+  const { signals, beeps } = stepSignals(ride.signals, history, point, rules, nowMs);
+  const next = { ...ride, rider, strays: null, history, signals };
+  return ride.isJoined ? { ride: next, point, burns, beeps } : storeNothing(next);
+}
