@@ -4,16 +4,16 @@ import { observeNoise, smoothingGain, USUAL_NOISE, type Noise } from './smoothin
 /** A metre of noise, as from satellites alone, is averaged over this long. */
 const SMOOTHING_S_PER_NOISE_M = 5;
 
-/** A barometer's step. A signal this quiet has no slow error worth hiding. */
-const CLEAN_NOISE_M = 0.2;
+/** A barometer's. A signal this quiet has no slow error worth hiding. */
+const CLEAN_NOISE_M = 0.1;
 
 /** Satellite altitude also wanders, by several times its noise and too slowly to average out. */
-const SLACK_PER_NOISE = 7;
+const SLACK_PER_NOISE = 5;
 
-/** Any more would hide a road bridge, 6 m from foot to crown. */
-const MAX_SLACK_M = 3;
+/** Any more would hide a motorway bridge, 7 m from foot to crown. */
+const MAX_SLACK_M = 3.5;
 
-/** On a level road the slack is taken up over this long, too slowly to turn an arrow. */
+/** On a level road the slack is taken up over this long, so that no offset stays. */
 const SETTLING_S = 60;
 
 /** Nothing rideable is steeper. */

@@ -12,4 +12,4 @@ export {
 } from './lifecycle';
 export { readRide } from './readRide';
 export { HISTORY_S } from './rollingAverage';
-export { stepRide, type RideStep } from './stepRide';
+export { clockTimeOf, stepRide, type RideStep } from './stepRide';

@@ -74,6 +74,11 @@ export function stepRide(before: Ride, stamped: Fix, rules: RideRules, nowMs: nu
   return show(begin(ride, placeRider(rider, fix)), rules, nowMs);
 }
 
+/** When a fix was taken, by the phone's clock. */
+export function clockTimeOf(ride: Ride, fix: Fix, nowMs: number): number {
+  return Math.min(cleanFix(fix, ride.skew.offsetMs).epochMs, nowMs);
+}
+
 function storeNothing(ride: Ride): RideStep {
   return { ride, point: null, burns: [], beeps: [] };
 }
