@@ -67,6 +67,8 @@ export function ChartLines({ points, breaks, layout, lineWidth }: Props): ReactN
       yAxisLabelWidth={0}
       yAxisThickness={0}
       xAxisThickness={0}
+      // Even a chart that is not animated runs its entrance timers for this long.
+      animationDuration={0}
       hideAxesAndRules
       hideDataPoints
       disableScroll
