@@ -77,6 +77,7 @@ const config: ExpoConfig = {
       { image: './assets/splash.png', imageWidth: 180, backgroundColor: NIGHT },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+    '@react-native-vector-icons/ionicons',
   ],
   extra: {
     // Google's view crashes or stays blank without a key, so the app must know before it mounts one.
