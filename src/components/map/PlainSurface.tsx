@@ -14,6 +14,7 @@ import type { LatLon } from '../../domain/geo';
 import { project, type Camera, type Size } from '../../domain/map/camera';
 import { isInFrame } from '../../domain/map/frame';
 import type { Point } from '../../domain/map/world';
+import { BareView } from './bareViews';
 import { NAME_BOX } from './PinName';
 import { createHand, type Hand } from './plain/hand';
 import { LineSheet } from './plain/LineSheet';
@@ -110,9 +111,9 @@ function Spot(props: PropsWithChildren<{ at: LatLon; view: BackdropProps }>): Re
   const reach = { width: width + NAME_BOX.width, height: height + NAME_BOX.width };
   if (!isInFrame(reach, { x: x - width / 2, y: y - height / 2 })) return null;
   return (
-    <View style={{ position: 'absolute', transform: [{ translateX: x }, { translateY: y }] }}>
+    <BareView style={{ position: 'absolute', transform: [{ translateX: x }, { translateY: y }] }}>
       {props.children}
-    </View>
+    </BareView>
   );
 }
 

@@ -56,8 +56,10 @@ function drop(radius: number, fill: string, emblem: (y: number) => Shape[]): Mar
 }
 
 const CHEVRON = 'M-4 2L0 -2L4 2';
-const CHEQUERS = 'M0 0V-11A11 11 0 0 1 7.8 -7.8ZM0 0H11A11 11 0 0 1 7.8 7.8Z';
-const MORE_CHEQUERS = 'M0 0V11A11 11 0 0 1 -7.8 7.8ZM0 0H-11A11 11 0 0 1 -7.8 -7.8Z';
+const FLAG = 'M0 0V-25H16V-13H0';
+const CHEQUERS = ['0 -25', '8 -25', '4 -21', '12 -21', '0 -17', '8 -17'].map(
+  (corner) => `M${corner}h4v4h-4Z`,
+);
 
 /** Google's map on Android shows these as picture files, which dev/assets/markers.ts makes. */
 export const MARKER_ART: Record<MarkerName, MarkerArt> = {
@@ -68,16 +70,20 @@ export const MARKER_ART: Record<MarkerName, MarkerArt> = {
   ]),
   picked: drop(16, accentFill, (y) => [stroked(`${disc(5.5, y - 1)}M4 ${y + 3}l4 4`, onFill, 2.5)]),
   waypoint: drop(10, route, (y) => [{ d: `M0 ${y - 5}l5 5l-5 5l-5 -5Z`, fill: onFill }]),
-  // The start is the smaller, so on a loop it sits inside the chequered ring of the end.
-  start: centred(20, rimmed(disc(7.5), rising), { d: 'M-2 -3.5L4 0L-2 3.5Z', fill: onFill }),
-  end: centred(
-    28,
-    { d: disc(13.5), fill: onFill },
-    { d: CHEQUERS + MORE_CHEQUERS, fill: navy },
-    stroked(disc(11.25), navy, 1.5),
-    rimmed(disc(6), navy, 1.5),
-    { d: 'M-2.5 -2.5h5v5h-5Z', fill: onFill },
-  ),
+  start: centred(22, rimmed(disc(9), rising), { d: 'M-2.5 -4L4.5 0L-2.5 4Z', fill: onFill }),
+  // A flag, so that it still shows behind the start of a loop.
+  end: {
+    width: 40,
+    height: 36,
+    top: 28,
+    shapes: [
+      rimmed(disc(5.5), navy),
+      stroked(FLAG, onFill, 5),
+      { d: 'M0 -25h16v12H0Z', fill: onFill },
+      { d: CHEQUERS.join(''), fill: navy },
+      stroked(FLAG, navy, 1.5),
+    ],
+  },
   direction: centred(16, stroked(CHEVRON, route, 6), stroked(CHEVRON, onFill, 2.25)),
   rider: centred(44, rimmed(disc(9.5), accentFill, 3)),
   riderHeading: centred(

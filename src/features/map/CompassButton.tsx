@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Animated } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
+import { BareAnimated } from '../../components/map/bareViews';
 import { useGlide } from '../../components/ui/motion';
 import { Touchable } from '../../components/ui/Touchable';
 import { useStoreInView } from '../../hooks/useInView';
@@ -32,7 +32,7 @@ export function CompassButton(): ReactNode {
 
   return (
     <Touchable role="switch" aria-label="Heading up" aria-checked={isHeadingUp} onPress={toggle}>
-      <Animated.View style={{ transform: [{ rotate }], pointerEvents: 'none' }}>
+      <BareAnimated.View style={{ transform: [{ rotate }], pointerEvents: 'none' }}>
         <Svg width={size.target} height={size.target} viewBox="0 0 48 48">
           <Circle cx={24} cy={24} r={24} fill={isHeadingUp ? colors.accent : colors.hairline} />
           <Circle cx={24} cy={24} r={isHeadingUp ? 21 : 23} fill={colors.card} />
@@ -40,7 +40,7 @@ export function CompassButton(): ReactNode {
           <Path d={NORTH_HALF} fill={colors.route} />
           <Circle cx={24} cy={24} r={2.5} fill={colors.card} />
         </Svg>
-      </Animated.View>
+      </BareAnimated.View>
     </Touchable>
   );
 }

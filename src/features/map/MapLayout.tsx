@@ -1,6 +1,6 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native';
+import { BareView } from '../../components/map/bareViews';
 import { useSize } from '../../components/map/useSize';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
@@ -46,30 +46,30 @@ export function MapLayout(props: Props): ReactNode {
   return (
     <>
       {showsSearch && (
-        <View style={styles.bar}>
+        <BareView style={styles.bar}>
           {props.searchBar}
           {props.menuButton}
-        </View>
+        </BareView>
       )}
-      <View testID="map-area" style={styles.area}>
+      <BareView testID="map-area" style={styles.area}>
         {props.renderMap(cards?.height ?? 0)}
-        <View style={styles.open} onLayout={onOpenLayout}>
-          <View style={styles.row}>
-            <View style={styles.slot}>{props.targetChip}</View>
+        <BareView style={styles.open} onLayout={onOpenLayout}>
+          <BareView style={styles.row}>
+            <BareView style={styles.slot}>{props.targetChip}</BareView>
             {!showsSearch && props.menuButton}
-          </View>
-          <View style={isShort ? styles.stack : styles.row}>
-            <View style={isShort ? styles.stack : [styles.slot, styles.aboveLogo]}>
+          </BareView>
+          <BareView style={isShort ? styles.stack : styles.row}>
+            <BareView style={isShort ? styles.stack : [styles.slot, styles.aboveLogo]}>
               {openHeight >= HEIGHT_FOR_ROUTE_CHIP && props.routeChip}
-            </View>
+            </BareView>
             <MapButtons isRow={isShort} />
-          </View>
-        </View>
-        <View style={styles.cards} onLayout={onCardsLayout}>
+          </BareView>
+        </BareView>
+        <BareView style={styles.cards} onLayout={onCardsLayout}>
           {props.cards}
-        </View>
+        </BareView>
         {props.children}
-      </View>
+      </BareView>
     </>
   );
 }

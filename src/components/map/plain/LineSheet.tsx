@@ -1,9 +1,9 @@
 import { memo, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 import { project, unproject, type Camera, type Size } from '../../../domain/map/camera';
 import { frameAround, frameHolds, type Frame } from '../../../domain/map/frame';
+import { BareView } from '../bareViews';
 import { pensFor, type Pen } from '../looks';
 import type { SurfaceProps } from '../surface';
 import { linePath } from './linePath';
@@ -46,9 +46,9 @@ export function LineSheet({ camera, size, bottomInset, isZooming, ...drawing }: 
     { scale: 2 ** stretch },
   ];
   return (
-    <View style={{ position: 'absolute', pointerEvents: 'none', transform }}>
+    <BareView style={{ position: 'absolute', pointerEvents: 'none', transform }}>
       <Lines frame={frame} {...drawing} />
-    </View>
+    </BareView>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { displace } from '../../../domain/geo';
 import { dpFromCentre } from '../../../domain/map/camera';
 import type { RiderPosition } from '../../../domain/ride/types';
+import { BareView } from '../bareViews';
 import { MARKER_ART, riderLook } from '../markerArt';
 import { MarkerPicture } from '../MarkerPicture';
 
@@ -24,11 +25,11 @@ export function PlainRider({ rider, zoom, turnDeg }: Props): ReactNode {
   const transform = [{ rotate: `${turnDeg}deg` }];
   return (
     <>
-      <View
+      <BareView
         testID="map-accuracy"
         style={{ ...square(radius), borderRadius: radius, backgroundColor: accuracyFill }}
       />
-      <View
+      <BareView
         testID="map-rider"
         accessible
         role="img"
@@ -36,7 +37,7 @@ export function PlainRider({ rider, zoom, turnDeg }: Props): ReactNode {
         style={{ ...square(MARKER_ART[marker].top), transform }}
       >
         <MarkerPicture name={marker} />
-      </View>
+      </BareView>
     </>
   );
 }
