@@ -19,10 +19,15 @@ export interface Tone {
   heldAtMs: number;
 }
 
-interface Moment {
+/** When a fix came by the phone's clock, and how old it was by then. */
+export interface Arrival {
+  nowMs: number;
+  ageMs: number;
+}
+
+interface Moment extends Arrival {
   /** The time of the fix. */
   epochMs: number;
-  nowMs: number;
   /** When the rider last stood still. */
   stoodAtMs: number | null;
   windowS: number;
@@ -32,9 +37,9 @@ interface Moment {
 export function toneFor(
   direction: Arrow,
   last: Tone | null,
-  { epochMs, nowMs, stoodAtMs, windowS }: Moment,
+  { epochMs, nowMs, ageMs, stoodAtMs, windowS }: Moment,
 ): Tone | null {
-  if (direction === 'flat' || nowMs - epochMs > LATEST_BEEP_MS) return null;
+  if (direction === 'flat' || ageMs > LATEST_BEEP_MS) return null;
   if (stoodAtMs !== null && epochMs - stoodAtMs < PULLING_AWAY_MS) return null;
   if (last && nowMs - last.playedAtMs < BEEP_INTERVAL_MS) return null;
   const flickerMs = FLICKER_SHARE_OF_WINDOW * windowS * 1000;

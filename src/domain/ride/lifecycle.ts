@@ -1,5 +1,5 @@
 import type { RidePoint } from '../track';
-import { CLOCK_TOLERANCE_MS, NO_SKEW, type ClockSkew } from './clockSkew';
+import { CLOCK_TOLERANCE_MS, NO_SKEW, observeSkew, type ClockSkew } from './clockSkew';
 import type { Strays } from './gates';
 import type { Rider } from './rider';
 import { extendHistory, NO_HISTORY, type History } from './rollingAverage';
@@ -106,18 +106,31 @@ export function elapsedMs({ phase, earlierMs, sinceMs }: Ride, nowMs: number): n
   return earlierMs + (phase === 'recording' ? Math.max(0, nowMs - sinceMs) : 0);
 }
 
-/**
- * Notes the time. If the clock has been set back, every new fix would seem older than the last,
- * so the ride keeps its figures and begins again from the next fix.
- */
+/** Notes the phone's time. Elapsed time survives a clock that is set back. */
 export function atTime(ride: Ride, nowMs: number): Ride {
   const setBackMs = ride.clockMs - nowMs;
   if (setBackMs <= CLOCK_TOLERANCE_MS) return { ...ride, clockMs: nowMs };
-  return {
-    ...ride,
-    ...NOTHING_SEEN,
-    isJoined: false,
-    sinceMs: ride.sinceMs - setBackMs,
-    clockMs: nowMs,
-  };
+  return { ...forgetFixes(ride), sinceMs: ride.sinceMs - setBackMs, clockMs: nowMs };
+}
+
+/** Notes the phone's time and the receiver's. */
+export function compareClocks(before: Ride, stampMs: number, nowMs: number): Ride {
+  const ride = { ...atTime(before, nowMs), skew: observeSkew(before.skew, stampMs, nowMs) };
+  const isNewOffset = ride.skew.offsetMs !== before.skew.offsetMs;
+  const setBackMs = (ride.rider?.fix.epochMs ?? stampMs) - stampMs;
+  return isNewOffset && setBackMs > CLOCK_TOLERANCE_MS ? forgetFixes(ride) : ride;
+}
+
+/** When a fix or a stored point was taken, by the phone's clock. */
+export function clockTimeOf(
+  { skew }: Ride,
+  { epochMs }: { epochMs: number },
+  nowMs: number,
+): number {
+  return Math.min(Math.round(epochMs) + skew.offsetMs, nowMs);
+}
+
+/** After either clock is set back, every new fix would seem older than the last. */
+function forgetFixes(ride: Ride): Ride {
+  return { ...ride, ...NOTHING_SEEN, isJoined: false };
 }

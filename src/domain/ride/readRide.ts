@@ -12,14 +12,15 @@ const RIDING_ON_M = 100;
 export function readRide(latest: Ride, rules: RideRules, nowMs: number): LiveFigures {
   const ride = atTime(latest, nowMs);
   const { phase, rider, history, signals } = ride;
-  const isFresh = rider !== null && nowMs - rider.fix.epochMs < FRESH_MS;
+  const receiverNowMs = nowMs - ride.skew.offsetMs;
+  const isFresh = rider !== null && receiverNowMs - rider.fix.epochMs < FRESH_MS;
   const elevation = isFresh ? shownElevation(rider) : null;
   const reading = { speedMs: isFresh ? shownSpeedMs(rider) : null, altM: elevation?.altM ?? null };
 
   function liveTrend(measure: Measure): Trend {
     const trend = trendOf(history, reading, measure, rules.thresholdWindowS);
     if (trend.value === null || rules.thresholdWindowS !== signals.windowS) return trend;
-    return { ...trend, arrow: shownArrow(signals[measure].arrow, trend.arrow, nowMs) };
+    return { ...trend, arrow: shownArrow(signals[measure].arrow, trend.arrow, receiverNowMs) };
   }
 
   return {

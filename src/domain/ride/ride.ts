@@ -1,6 +1,7 @@
-// The ride logic's front door: pure functions over an immutable `Ride`. See docs/modules/figures.md.
+// The ride logic: pure functions over an immutable `Ride`. See docs/modules/figures.md.
 export {
   checkpointOf,
+  clockTimeOf,
   createRide,
   interruptRide,
   pauseRide,
@@ -12,4 +13,4 @@ export {
 } from './lifecycle';
 export { readRide } from './readRide';
 export { HISTORY_S } from './rollingAverage';
-export { clockTimeOf, stepRide, type RideStep } from './stepRide';
+export { stepRide, type RideStep } from './stepRide';

@@ -1,5 +1,5 @@
 import { canPoint, confirmArrow, settledArrow, trendOf, type ArrowState } from './arrows';
-import { holdTone, toneFor, type Tone } from './beeps';
+import { holdTone, toneFor, type Arrival, type Tone } from './beeps';
 import type { History, Reading } from './rollingAverage';
 import type { Beep, Measure, RideRules } from './types';
 
@@ -32,12 +32,12 @@ export function stepSignals(
   history: History,
   reading: Reading,
   rules: RideRules,
-  nowMs: number,
+  arrival: Arrival,
 ): { signals: Signals; beeps: Beep[] } {
   const { epochMs } = reading;
   const windowS = rules.thresholdWindowS;
   const stoodAtMs = reading.speedMs === 0 ? epochMs : before.stoodAtMs;
-  const moment = { epochMs, nowMs, stoodAtMs, windowS };
+  const moment = { ...arrival, epochMs, stoodAtMs, windowS };
   const beeps: Beep[] = [];
 
   function step(measure: Measure, isAudible: boolean): Signal {

@@ -28,7 +28,7 @@ export interface SpeedFilter {
   leanMs: number;
   noise: Noise;
   /** The latest reading, when no bicycle could have reached it, and the time spent doubting. */
-  doubted: { readingMs: number; spanS: number } | null;
+  doubted: { readingMs: number; spanS: number; isRepeated: boolean } | null;
 }
 
 /** Steady at a steady pace, yet quick to follow a sprint or the brakes. */
@@ -42,7 +42,7 @@ export function filterSpeed(
     return { speedMs: readingMs, readingMs, leanMs: 0, noise: USUAL_NOISE, doubted: null };
   const spanS = (filter.doubted?.spanS ?? 0) + stepS;
   if (!isBelievable(filter, readingMs, spanS, accuracyM)) {
-    return { ...filter, doubted: { readingMs, spanS } };
+    return { ...filter, doubted: { readingMs, spanS, isRepeated: repeats(filter, readingMs) } };
   }
   const errorMs = readingMs - filter.speedMs;
   const leanMs =
@@ -63,16 +63,22 @@ export function filterSpeed(
 }
 
 function isBelievable(
-  { speedMs, doubted }: SpeedFilter,
+  filter: SpeedFilter,
   readingMs: number,
   spanS: number,
   accuracyM: number,
 ): boolean {
+  const { speedMs, doubted } = filter;
   const trust = Math.min(1, TRUSTED_ACCURACY_M / accuracyM);
   const reachMs = HARDEST_ACCELERATION_MS2 * trust * Math.max(spanS, 1);
   if (Math.abs(readingMs - speedMs) <= reachMs) return true;
   if (!doubted) return false;
   // Brakes are far stronger than legs, so a second low reading is enough.
   if (readingMs < speedMs) return doubted.readingMs < speedMs;
-  return accuracyM <= GOOD_ACCURACY_M && Math.abs(readingMs - doubted.readingMs) <= AGREEMENT_MS;
+  // A stray position gives two like readings, out and back, so a high one needs a third.
+  return accuracyM <= GOOD_ACCURACY_M && doubted.isRepeated && repeats(filter, readingMs);
+}
+
+function repeats({ doubted }: SpeedFilter, readingMs: number): boolean {
+  return doubted !== null && Math.abs(readingMs - doubted.readingMs) <= AGREEMENT_MS;
 }

@@ -1,6 +1,6 @@
 import type { RidePoint } from '../track';
 import { burnsOf } from './calories';
-import { CLOCK_TOLERANCE_MS, observeSkew } from './clockSkew';
+import { isFromTheFuture } from './clockSkew';
 import {
   addStray,
   GOOD_ACCURACY_M,
@@ -10,7 +10,7 @@ import {
   overrulesTrack,
   usableAltitudeM,
 } from './gates';
-import { atTime, type Ride } from './lifecycle';
+import { clockTimeOf, compareClocks, type Ride } from './lifecycle';
 import { RIDING_SPEED_MS } from './movingTime';
 import {
   FRESH_MS,
@@ -47,20 +47,14 @@ interface Advance {
 }
 
 /** Takes one fix. Figures go by the fix's time; `nowMs` only tells how late or early it came. */
-export function stepRide(before: Ride, stamped: Fix, rules: RideRules, nowMs: number): RideStep {
-  if (!isWellFormed(stamped)) return storeNothing(before);
-  const skew = observeSkew(before.skew, stamped.epochMs, nowMs);
-  const fix = cleanFix(stamped, skew.offsetMs);
-  const ride = { ...atTime(before, nowMs), skew };
-  if (fix.epochMs - nowMs > CLOCK_TOLERANCE_MS) return storeNothing(ride);
-  const latest = ride.strays?.last ?? ride.rider?.fix;
-  if (latest && fix.epochMs <= latest.epochMs) return storeNothing(ride);
-  if (nowMs - fix.epochMs < FRESH_MS) {
-    ride.heard = {
-      epochMs: fix.epochMs,
-      isGood: isAccurate(fix) && fix.accuracyM <= GOOD_ACCURACY_M,
-    };
-  }
+export function stepRide(before: Ride, received: Fix, rules: RideRules, nowMs: number): RideStep {
+  if (!isWellFormed(received)) return storeNothing(before);
+  const fix = cleanFix(received);
+  const timed = compareClocks(before, fix.epochMs, nowMs);
+  const latest = timed.strays?.last ?? timed.rider?.fix;
+  const isOld = latest !== undefined && fix.epochMs <= latest.epochMs;
+  if (isOld || isFromTheFuture(timed.skew, fix.epochMs, nowMs)) return storeNothing(timed);
+  const ride = hear(timed, fix, nowMs);
   if (!isAccurate(fix)) return storeNothing(ride);
 
   const { rider } = ride;
@@ -74,19 +68,29 @@ export function stepRide(before: Ride, stamped: Fix, rules: RideRules, nowMs: nu
   return show(begin(ride, placeRider(rider, fix)), rules, nowMs);
 }
 
-/** When a fix was taken, by the phone's clock. */
-export function clockTimeOf(ride: Ride, fix: Fix, nowMs: number): number {
-  return Math.min(cleanFix(fix, ride.skew.offsetMs).epochMs, nowMs);
-}
-
 function storeNothing(ride: Ride): RideStep {
   return { ride, point: null, burns: [], beeps: [] };
 }
 
-function cleanFix(fix: Fix, offsetMs: number): Fix {
-  const { lat, lon, accuracyM, speedMs, courseDeg } = fix;
-  const epochMs = Math.round(fix.epochMs + offsetMs);
-  return { lat, lon, epochMs, accuracyM, altM: usableAltitudeM(fix.altM), speedMs, courseDeg };
+function cleanFix({ lat, lon, epochMs, accuracyM, altM, speedMs, courseDeg }: Fix): Fix {
+  return {
+    lat,
+    lon,
+    epochMs: Math.round(epochMs),
+    accuracyM,
+    altM: usableAltitudeM(altM),
+    speedMs,
+    courseDeg,
+  };
+}
+
+function hear(ride: Ride, fix: Fix, nowMs: number): Ride {
+  const epochMs = clockTimeOf(ride, fix, nowMs);
+  if (nowMs - epochMs >= FRESH_MS) return ride;
+  return {
+    ...ride,
+    heard: { epochMs, isGood: isAccurate(fix) && fix.accuracyM <= GOOD_ACCURACY_M },
+  };
 }
 
 /** A silence in mid-ride is a tunnel. After a ride's very first fix, that fix was a cached one. */
@@ -96,7 +100,7 @@ function isForgotten(ride: Ride, rider: Rider, fix: Fix): boolean {
 }
 
 function isRecorded(ride: Ride, { fix }: Rider): boolean {
-  return ride.phase === 'recording' && fix.epochMs >= ride.sinceMs;
+  return ride.phase === 'recording' && fix.epochMs + ride.skew.offsetMs >= ride.sinceMs;
 }
 
 /** Nothing is counted on the way to this fix. While recording, it opens a segment. */
@@ -114,7 +118,7 @@ function carryOn(ride: Ride, move: Move, { weightKg }: RideRules): Advance {
     const riddenWhilePausedM = ride.riddenWhilePausedM + (speedMs >= RIDING_SPEED_MS ? stepM : 0);
     return { ride: { ...ride, riddenWhilePausedM }, rider, burns: [] };
   }
-  const burns = burnsOf(effort, rider.fix.epochMs, weightKg);
+  const burns = burnsOf(effort, rider.fix.epochMs + ride.skew.offsetMs, weightKg);
   const tally = addLeg(ride.tally, {
     stepM,
     stepS,
@@ -137,7 +141,8 @@ function show({ ride, rider, burns }: Advance, rules: RideRules, nowMs: number):
     altM: shownElevation(rider)?.altM ?? null,
   };
   const history = extendHistory(ride.history, point);
-  const { signals, beeps } = stepSignals(ride.signals, history, point, rules, nowMs);
+  const arrival = { nowMs, ageMs: nowMs - clockTimeOf(ride, point, nowMs) };
+  const { signals, beeps } = stepSignals(ride.signals, history, point, rules, arrival);
   const next = { ...ride, rider, strays: null, history, signals };
   return ride.isJoined ? { ride: next, point, burns, beeps } : storeNothing(next);
 }
