@@ -2,7 +2,6 @@ import '../src/theme/register';
 import { registerRootComponent } from 'expo';
 import { App } from '../src/app/App';
 import { createServices } from '../src/app/createServices';
-import { PlainSurface } from '../src/components/map/PlainSurface';
 import { addSamples } from './samples/addSamples';
 import { recall, remember } from './simulator/memory';
 import { takeSettings } from './simulator/options';
@@ -12,9 +11,16 @@ import { runWorld } from './simulator/world';
 import { createSimulatedPorts } from './standIns/ports';
 import { SimulatedSafeArea } from './standIns/SimulatedSafeArea';
 import { claimStorage, eraseStorage } from './standIns/storage';
+import { createTownSurface } from './standIns/townSurface';
 
 async function start(): Promise<void> {
   await claimStorage(() => say('Velotrend is open in another tab. Close it to carry on here.'));
+  const isNewInstall = !recall('isInstalled');
+  if (isNewInstall) {
+    await eraseStorage();
+    remember('rider', null);
+    remember('clock', null);
+  }
 
   const params = new URLSearchParams(location.search);
   const settings = takeSettings(params);
@@ -27,17 +33,14 @@ async function start(): Promise<void> {
   showInAddress(params);
   showSimulator(simulator, { hasNotch, hasHandle: !isFramed && params.get('panel') !== '0' });
 
-  if (!recall('isInstalled')) {
-    await eraseStorage();
-    remember('rider', null);
-    if (simulator.getState().data === 'sample') await addSamples(services);
-    remember('isInstalled', true);
-  }
+  if (isNewInstall && simulator.getState().data === 'sample') await addSamples(services);
+  remember('isInstalled', true);
   if (Object.keys(settings).length > 0) await services.settings.update(settings);
 
+  const TownSurface = createTownSurface(services.map);
   registerRootComponent(() => (
     <SimulatedSafeArea hasNotch={hasNotch}>
-      <App services={services} MapSurface={PlainSurface} />
+      <App services={services} MapSurface={TownSurface} />
     </SimulatedSafeArea>
   ));
   void runWorld(simulator, ports.location.receive, services.recorder);

@@ -31,7 +31,7 @@ body {
   box-shadow:
     0 0 0 2px #46516b,
     0 24px 56px -12px rgb(14 21 36 / 45%);
-  scale: var(--scale);
+  transform: scale(var(--scale));
   transform-origin: 0 0;
 }
 

@@ -73,7 +73,8 @@ body {
   }
 }
 
-.system-screen {
+.system-screen,
+.drawer {
   box-sizing: border-box;
   border: 0;
   outline: 0;
@@ -81,14 +82,14 @@ body {
   color: inherit;
 
   &::backdrop {
-    background: rgb(0 0 0 / 40%);
+    background: var(--scrim);
   }
+}
 
-  button {
-    min-height: 48px;
-    color: var(--accent);
-    font-size: 16px;
-  }
+.system-screen button {
+  min-height: 48px;
+  color: var(--accent);
+  font-size: 16px;
 }
 
 .prompt {
@@ -165,11 +166,26 @@ body {
   max-height: none;
   margin: 0;
   padding: 0;
-  border: 0;
-  outline: 0;
-  background: var(--card);
+}
 
-  &::backdrop {
-    background: rgb(0 0 0 / 40%);
+.town {
+  position: absolute;
+  inset: 0;
+  overflow: clip;
+  pointer-events: none;
+
+  canvas {
+    position: absolute;
+    translate: -50% -50%;
+    will-change: transform;
+  }
+
+  /* Clear of the chips on the big map, and at the very top of a small one. */
+  p {
+    position: absolute;
+    inset: clamp(6px, 50% - 110px, 84px) 0 auto;
+    margin: 0;
+    font: 11px Inter;
+    text-align: center;
   }
 }

@@ -11,7 +11,7 @@ export function killApp(): void {
 /** The next start finds no app, and so erases its data. Only a fresh one is asked for location. */
 export function reinstall(simulator: Simulator, data: Options['data']): void {
   remember('isInstalled', false);
-  choose(simulator, { data, permission: data === 'empty' ? 'ask' : 'granted' });
+  choose(simulator, { data, fullDisk: '0', permission: data === 'empty' ? 'ask' : 'granted' });
   killApp();
 }
 

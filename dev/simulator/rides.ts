@@ -17,7 +17,7 @@ const FLAT_ALTITUDE_M = 116;
 
 export function scriptOf(ride: Options['ride'], recordingText?: string): Script {
   if (ride === 'km') return upHighStreet(240, () => 15);
-  if (ride === 'surge') return upHighStreet(240, (timeS) => 15 + clamp((timeS - 60) / 2, 0, 5));
+  if (ride === 'surge') return upHighStreet(600, (timeS) => 15 + clamp((timeS - 60) / 2, 0, 5));
   if (ride === 'steady') return upHighStreet(1800, () => 20);
   if (ride === 'recording' && recordingText !== undefined) return recorded(recordingText);
   return { fixes: pedal(TOWN_LOOP, TOWN_CRUISE_MS), isLoop: true };

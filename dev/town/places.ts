@@ -4,11 +4,11 @@ import type { Spot } from './plan';
 /** Each stands just off the street that gives it its address. */
 export const LANDMARKS: [name: string, kind: PlaceKind, spot: Spot][] = [
   ['Market Square', 'sight', [0.2, 0.25]],
-  ['Alderford Castle', 'sight', [1.6, 3.6]],
+  ['Alderford Castle', 'sight', [1.3, 3.55]],
   ['Alderford Minster', 'sight', [-0.5, 4.2]],
   ['Abbey ruins', 'sight', [-4.6, -3.8]],
   ['Old Mill Museum', 'sight', [-2.4, 8.2]],
-  ['Corn Exchange', 'sight', [1.5, -1.8]],
+  ['Corn Exchange', 'sight', [1.5, -1.7]],
   ['Beacon viewpoint', 'sight', [2.4, -7.2]],
   ['Northfield windmill', 'sight', [2.5, 10.2]],
   ['Alderford station', 'station', [5.5, -0.3]],
@@ -25,7 +25,7 @@ export const LANDMARKS: [name: string, kind: PlaceKind, spot: Spot][] = [
   ['Station Bike Repair', 'bike-shop', [4.2, -2.5]],
   ['Millbrook Wheelworks', 'bike-shop', [0.2, 29.5]],
   ['The Three Herons', 'food', [-2.2, -1.5]],
-  ['Crumb Bakery', 'food', [0.5, 2.2]],
+  ['Crumb Bakery', 'food', [0.45, 2.3]],
   ['Trattoria Ponte', 'food', [-0.6, -0.2]],
   ['Saffron Kitchen', 'food', [6.5, 5.2]],
   ['The Anchor Inn', 'food', [0.5, -6.2]],

@@ -27,7 +27,7 @@ export function Panel({ simulator, onClose }: Props): ReactElement {
       <header>
         <div>
           <h1>Velotrend simulator</h1>
-          <p>The real app with a made-up rider. Tap Start to ride round Alderford.</p>
+          <p>The real app in a made-up town. Tap Start to set off.</p>
         </div>
         {onClose && <button onClick={onClose}>Close</button>}
       </header>

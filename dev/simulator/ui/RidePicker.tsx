@@ -24,9 +24,9 @@ export function RidePicker({ simulator }: { simulator: Simulator }): ReactElemen
           simulator={simulator}
           name="ride"
           labels={{
-            town: titled('Town loop', 'Hills, red lights, a tunnel'),
+            town: titled('Town loop', 'Hills, lights, a tunnel'),
             km: titled('1 km in 4 min', 'Flat, at 15 km/h'),
-            surge: titled('15 to 20 km/h', 'Speeds up after a minute'),
+            surge: titled('15 to 20 km/h', 'Faster after a minute'),
             steady: titled('30 min at 20 km/h', 'Flat, for calories'),
             ...(recordingName && { recording: titled('Recording', recordingName) }),
           }}

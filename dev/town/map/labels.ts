@@ -10,7 +10,6 @@ interface Lettering {
   sizePx: number;
   /** The scales at which it shows. */
   metresPerPx: [from: number, to: number];
-  hasDot?: boolean;
 }
 
 export interface Label extends Lettering {
@@ -18,6 +17,8 @@ export interface Label extends Lettering {
   at: Ground;
   /** Anticlockwise from east for a name that runs along a line. Without it the name is level. */
   directionRad?: number;
+  /** For a place that is marked by a dot, the direction in which its name lies. */
+  besideRad?: number;
 }
 
 const LETTERING = {
@@ -25,7 +26,7 @@ const LETTERING = {
   district: { colour: 'streetName', sizePx: 10, metresPerPx: [4, 16] },
   river: { colour: 'waterName', sizePx: 11, metresPerPx: [0, 5] },
   park: { colour: 'parkName', sizePx: 11, metresPerPx: [0, 6] },
-  place: { colour: 'placeName', sizePx: 10, metresPerPx: [0, 2], hasDot: true },
+  place: { colour: 'placeName', sizePx: 10, metresPerPx: [0, 2] },
   mainRoad: { colour: 'streetName', sizePx: 10, metresPerPx: [0, 4] },
   street: { colour: 'streetName', sizePx: 9, metresPerPx: [0, 2] },
 } satisfies Record<string, Lettering>;
@@ -56,7 +57,7 @@ export function writeLabels(streets: Stretch[]): Label[] {
     ),
     ...streetNames(true, LETTERING.mainRoad),
     ...LANDMARKS.filter(([, kind]) => kind !== 'toilets' && kind !== 'water').map(
-      ([name, , spot]) => level(name, spot, LETTERING.place),
+      ([name, , spot]) => besideDot(name, spot),
     ),
     ...streetNames(false, LETTERING.street),
   ];
@@ -72,4 +73,11 @@ function along(text: string, from: Spot, to: Spot, lettering: Lettering): Label 
     ...level(text, between(from, to, 0.5), lettering),
     directionRad: Math.atan2(end.northM - start.northM, end.eastM - start.eastM),
   };
+}
+
+/** The name goes on the side away from the street, where no route or trail will cross it. */
+function besideDot(text: string, spot: Spot): Label {
+  const [east, north] = [spot[0] - Math.round(spot[0]), spot[1] - Math.round(spot[1])];
+  const besideRad = Math.abs(east) < Math.abs(north) ? Math.atan2(0, east) : Math.atan2(north, 0);
+  return { ...level(text, spot, LETTERING.place), besideRad };
 }

@@ -31,10 +31,13 @@ export function paintLabels(
     const { x, y } = toCanvas.transformPoint({ x: label.at.eastM, y: label.at.northM });
     // The tangent folds the angle into a half turn, so that no name is upside down.
     const tiltRad = Math.atan(Math.tan(-(label.directionRad ?? -headingRad) - headingRad));
-    const dropPx = label.hasDot ? label.sizePx + 2 : 0;
     const halfPx = pen.measureText(label.text).width / 2;
+    const sideRad = label.besideRad === undefined ? null : label.besideRad + headingRad;
+    const shiftX = sideRad === null ? 0 : Math.round(Math.cos(sideRad)) * (halfPx + 2 * DOT_PX);
+    const shiftY = sideRad === null ? 0 : -Math.round(Math.sin(sideRad)) * (label.sizePx + 1);
     const beads = range(-halfPx, halfPx, BEAD_PX / 2).map(
-      (px) => new DOMPoint(x + px * Math.cos(tiltRad), y + dropPx / 2 + px * Math.sin(tiltRad)),
+      (px) =>
+        new DOMPoint(x + shiftX + px * Math.cos(tiltRad), y + shiftY + px * Math.sin(tiltRad)),
     );
     if (beads.some((a) => taken.some((b) => Math.hypot(a.x - b.x, a.y - b.y) < BEAD_PX))) continue;
     taken.push(...beads);
@@ -43,9 +46,9 @@ export function paintLabels(
     pen.translate(x, y);
     pen.rotate(tiltRad);
     pen.fillStyle = palette[label.colour];
-    pen.strokeText(label.text, 0, dropPx);
-    pen.fillText(label.text, 0, dropPx);
-    if (label.hasDot) {
+    pen.strokeText(label.text, shiftX, shiftY);
+    pen.fillText(label.text, shiftX, shiftY);
+    if (sideRad !== null) {
       pen.beginPath();
       pen.arc(0, 0, DOT_PX, 0, 2 * Math.PI);
       pen.stroke();
