@@ -24,15 +24,16 @@ export function ChartLines({ points, breaks, layout, lineWidth }: Props): ReactN
   const xs = points.map(({ x }) => toX(x));
   const firstX = xs[0] ?? plot.left;
   const lastX = xs[xs.length - 1] ?? firstX;
+  // The library's box reaches below the plot, or it would cut a line along the axis in half.
+  const height = plot.bottom + PLOT_MARGIN;
+  // Values are pixels above the library's zero, which lies one pixel up from the foot of that box.
   const itemOf = (siValue: number, index: number): lineDataItem => ({
-    value: plot.bottom - toY(siValue),
+    value: height - 1 - toY(siValue),
     spacing: (xs[index + 1] ?? lastX) - (xs[index] ?? lastX),
   });
   const line = points.map(({ y }) => y).map(itemOf);
   const gaps = breaks.map((at) => ({ startIndex: at - 1, endIndex: at, color: 'transparent' }));
   const dashWidth = clamp(lineWidth * 0.4, 1, 3);
-  // Values are heights in pixels. The library puts zero one pixel above the foot of its box.
-  const height = plot.bottom + 1;
   return (
     <LineChart
       data={FOOT}
@@ -46,8 +47,8 @@ export function ChartLines({ points, breaks, layout, lineWidth }: Props): ReactN
       areaChart2
       startFillColor2={colors.accent}
       endFillColor2={colors.accent}
-      startOpacity2={0.22}
-      endOpacity2={0.03}
+      startOpacity2={0.25}
+      endOpacity2={0}
       data3={line}
       color3={colors.accent}
       thickness3={lineWidth}
@@ -62,7 +63,6 @@ export function ChartLines({ points, breaks, layout, lineWidth }: Props): ReactN
       width={plot.right + PLOT_MARGIN}
       height={height}
       maxValue={height}
-      overflowBottom={PLOT_MARGIN}
       yAxisExtraHeight={0}
       yAxisLabelWidth={0}
       yAxisThickness={0}

@@ -49,7 +49,7 @@ export function NoTrends({ phase, pt }: Props): ReactNode {
       />
       <Card style={styles.key}>
         <ChartText pt={pt} color="text" medium>
-          A dashed line shows your average over the last {windowS} s, and decides the arrow.
+          A dashed line shows your average over the last {windowS}&nbsp;s, and decides the arrow.
         </ChartText>
         {KEY.map(([arrow, meaning]) => (
           <View

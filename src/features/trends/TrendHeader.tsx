@@ -31,6 +31,26 @@ export const TrendHeader = memo(function TrendHeader({ measure }: { measure: Mea
   const isOneRow = width >= ONE_ROW_EM * pt;
   const arrowSize = Math.round(ARROW_EM * pt);
   const explanationLines = Math.ceil((EXPLANATION_EM * pt) / width);
+  const legend = (
+    <View
+      accessible
+      role="group"
+      aria-label={heading.spokenLegend}
+      style={isOneRow ? styles.legendBeside : explanationLines === 1 && styles.line}
+    >
+      <View style={styles.line}>
+        <Svg width={1.5 * pt} height={pt} viewBox="0 0 18 12">
+          <Path d="M0 6H18" stroke={colors.text} strokeWidth={1.5} strokeDasharray="4 3" />
+        </Svg>
+        <ChartText pt={pt}>{heading.legend}</ChartText>
+      </View>
+      {heading.threshold !== null && (
+        <ChartText pt={pt} color="text" medium>
+          {heading.threshold}
+        </ChartText>
+      )}
+    </View>
+  );
   return (
     <View onLayout={onLayout}>
       <View style={isOneRow && styles.oneRow}>
@@ -48,24 +68,7 @@ export const TrendHeader = memo(function TrendHeader({ measure }: { measure: Mea
             {heading.shape && <TrendArrow shape={heading.shape} size={arrowSize} />}
           </View>
         </View>
-        <View
-          accessible
-          role="group"
-          aria-label={heading.spokenLegend}
-          style={isOneRow ? styles.legendBeside : explanationLines === 1 && styles.line}
-        >
-          <View style={styles.line}>
-            <Svg width={1.5 * pt} height={pt} viewBox="0 0 18 12">
-              <Path d="M0 6H18" stroke={colors.text} strokeWidth={1.5} strokeDasharray="4 3" />
-            </Svg>
-            <ChartText pt={pt}>{heading.legend}</ChartText>
-          </View>
-          {heading.threshold !== null && (
-            <ChartText pt={pt} color="text" medium>
-              {heading.threshold}
-            </ChartText>
-          )}
-        </View>
+        {isOneRow && legend}
       </View>
       <View style={{ minHeight: explanationLines * LINE_HEIGHT_EM * pt }}>
         <ChartText pt={pt}>
@@ -75,6 +78,7 @@ export const TrendHeader = memo(function TrendHeader({ measure }: { measure: Mea
           {heading.rest}
         </ChartText>
       </View>
+      {!isOneRow && legend}
     </View>
   );
 });

@@ -53,10 +53,13 @@ export function headTrend(
       spokenLegend: dashedLine,
     };
   }
+  const { lead, rest } = explainTrend(measure, live[measure], units, windowS);
   const threshold = quantityOf(measure, live[measure].threshold, units);
   return {
     ...readTrend(measure, live[measure], units),
-    ...explainTrend(measure, live[measure], units, windowS),
+    lead,
+    // Large text wraps, and must not leave the "s" of "60 s" on a line of its own.
+    rest: rest.replace(/ s$/, '\u00a0s'),
     legend,
     threshold: withUnit(threshold),
     spokenLegend: `${dashedLine}, ${threshold.spoken}`,
