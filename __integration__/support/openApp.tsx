@@ -14,10 +14,13 @@ const METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
+/** Drops every pending timer, as the end of a process does. */
+function restartTimers(now: number | Date) {
+  jest.useFakeTimers({ now, doNotFake: ['nextTick'] });
+}
+
 // A Wednesday morning, in whichever time zone the tests run.
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(2027, 4, 12, 9, 14), doNotFake: ['nextTick'] });
-});
+beforeEach(() => restartTimers(new Date(2027, 4, 12, 9, 14)));
 
 afterEach(async () => {
   await cleanupAsync();
@@ -35,7 +38,7 @@ interface Opening {
 /** Opens the real App over real SQL. Hand an open app back in to kill it and open it again. */
 export async function openApp({ MapSurface = PlainSurface, ...opening }: Opening = {}) {
   await cleanupAsync();
-  jest.clearAllTimers();
+  restartTimers(Date.now());
   const phone = opening.phone ?? (await createTestPhone(opening.conditions));
   const rider = opening.rider ?? createTestRider();
   const services = createServices(phone.newProcess());

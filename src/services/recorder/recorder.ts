@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import {
   checkpointOf,
+  clockTimeOf,
   createRide,
   interruptRide,
   pauseRide,
@@ -94,19 +95,20 @@ export function createRecorder(needs: Needs): Recorder {
   }
 
   /** The first new fix after a launch with no screen decides whether the wait was dead time. */
-  function carryOn({ epochMs }: Fix): void {
-    if (!restored || restored.hasCarriedOn || epochMs <= restored.lastStoredEpochMs) return;
+  function carryOn(fix: Fix, takenAtMs: number): void {
+    if (!restored || restored.hasCarriedOn || fix.epochMs <= restored.lastStoredEpochMs) return;
     restored.hasCarriedOn = true;
-    const wasDead = epochMs - restored.lastStoredEpochMs > DEAD_TIME_MS;
-    if (wasDead && ride.phase === 'recording') ride = resumeRide(interruptRide(ride), epochMs);
+    const wasDead = fix.epochMs - restored.lastStoredEpochMs > DEAD_TIME_MS;
+    if (wasDead && ride.phase === 'recording') ride = resumeRide(interruptRide(ride), takenAtMs);
   }
 
   async function take(fixes: readonly Fix[]): Promise<void> {
     const nowMs = clock.now();
     const points: RidePoint[] = [];
     for (const fix of [...fixes].sort((a, b) => a.epochMs - b.epochMs)) {
-      carryOn(fix);
-      silence.hear(Math.min(fix.epochMs, nowMs));
+      const takenAtMs = clockTimeOf(ride, fix, nowMs);
+      carryOn(fix, takenAtMs);
+      silence.hear(takenAtMs);
       const step = stepRide(ride, fix, rules(), nowMs);
       ride = step.ride;
       if (step.point) points.push(step.point);
@@ -155,7 +157,8 @@ export function createRecorder(needs: Needs): Recorder {
     ride = found.ride;
     log = openRideLog(database, found.track);
     restored = { atEpochMs: clock.now(), lastStoredEpochMs, hasCarriedOn: false };
-    if (ride.phase === 'recording') silence.expectFrom(lastStoredEpochMs);
+    const heardAtMs = clockTimeOf(ride, { epochMs: lastStoredEpochMs }, clock.now());
+    if (ride.phase === 'recording') silence.expectFrom(heardAtMs);
     feed.suspend();
     publish();
   }
