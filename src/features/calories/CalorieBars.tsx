@@ -22,6 +22,7 @@ export function CalorieBars({ bars, layout, chosenIndex }: Props): ReactNode {
   const { plot, pitch, toY } = layout;
   const barWidth = pitch * BAR_SHARE;
   const spacing = pitch - barWidth;
+  const left = plot.left + spacing / 2;
   const cornerRadius = Math.min(radius.control, barWidth / 4);
   const data = bars.map(({ kcal }, index) => {
     const fill = index === chosenIndex ? colors.accent : colors.accentSoft;
@@ -31,16 +32,16 @@ export function CalorieBars({ bars, layout, chosenIndex }: Props): ReactNode {
     };
   });
   return (
-    <View aria-hidden style={styles.layer}>
+    <View aria-hidden style={[styles.layer, { left }]}>
       <BarChart
         data={data}
         barWidth={barWidth}
         spacing={spacing}
-        initialSpacing={plot.left + spacing / 2}
+        initialSpacing={0}
         endSpacing={0}
         barBorderTopLeftRadius={cornerRadius}
         barBorderTopRightRadius={cornerRadius}
-        width={plot.right}
+        width={plot.right - left}
         height={plot.bottom}
         maxValue={plot.bottom}
         yAxisExtraHeight={0}
@@ -56,5 +57,12 @@ export function CalorieBars({ bars, layout, chosenIndex }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  layer: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
 });

@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native-unistyles';
 import { ChartAxes } from '../../components/chart/ChartAxes';
 import { ChartText } from '../../components/chart/ChartText';
 import { ThemedText } from '../../components/ui/ThemedText';
+import { clamp } from '../../domain/numbers';
 import { useSetting } from '../../hooks/useSetting';
 import { withUnit } from '../../lib/format';
 import type { CalorieHistory } from '../../services/calories/calorieService';
+import { METRICS } from '../../theme/tokens';
 import { layOutBars } from './barLayout';
 import { BarPicker } from './BarPicker';
 import { CalorieBars } from './CalorieBars';
@@ -27,6 +29,8 @@ export function CalorieChart({ history, emptyAdvice }: Props): ReactNode {
   const layout = layOutBars(span, bars, frame);
   const { plot, pitch } = layout;
   const chosenX = layout.toX(chosen.index);
+  // Any larger and a long day's value would take two lines on a small phone.
+  const valuePt = clamp(fontPt, METRICS.fontSize.label, METRICS.fontSize.heading);
   const isLaidOut = size.width > 0;
   const isReadable = isLaidOut && emptyAdvice === null;
 
@@ -37,16 +41,18 @@ export function CalorieChart({ history, emptyAdvice }: Props): ReactNode {
   return (
     <>
       {/* The spacers keep the value over its bar, and inside the card. */}
-      <View aria-hidden style={styles.rail(isReadable)}>
-        <View style={{ flexGrow: isLaidOut ? chosenX : 0 }} />
-        <View style={styles.pill}>
-          <ChartText pt={fontPt}>{chosen.name}</ChartText>
-          <ChartText pt={fontPt} color="text" medium>
-            {withUnit(chosen.energy)}
-          </ChartText>
+      {isReadable && (
+        <View aria-hidden style={styles.rail}>
+          <View style={{ flexGrow: chosenX }} />
+          <View style={styles.pill}>
+            <ChartText pt={valuePt}>{chosen.name}</ChartText>
+            <ChartText pt={valuePt} color="text" medium>
+              {withUnit(chosen.energy)}
+            </ChartText>
+          </View>
+          <View style={{ flexGrow: size.width - chosenX }} />
         </View>
-        <View style={{ flexGrow: isLaidOut ? size.width - chosenX : 0 }} />
-      </View>
+      )}
       <View onLayout={measure} style={styles.chart(fontPt)}>
         {isReadable && (
           <View
@@ -77,11 +83,7 @@ export function CalorieChart({ history, emptyAdvice }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  rail: (isShown: boolean) => ({
-    flexDirection: 'row',
-    marginTop: theme.space.sm,
-    opacity: isShown ? 1 : 0,
-  }),
+  rail: { flexDirection: 'row', marginTop: theme.space.sm },
   pill: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -36,13 +36,12 @@ export function historyReadingOf(history: CalorieHistory): HistoryReading {
   };
 }
 
-/** The bar that the rider chose, else the present one, else a past period's best. */
+/** The bar that the rider chose, else the latest riding, or a past period's best day. */
 export function barReadingOf(history: CalorieHistory, chosenEpochMs: number | null): BarReading {
-  const { span, bars, loadedEpochMs } = history;
+  const { span, stepsBack, bars } = history;
   const bar =
     bars.find(({ startEpochMs }) => startEpochMs === chosenEpochMs) ??
-    bars.find((slot) => slot.startEpochMs <= loadedEpochMs && loadedEpochMs < slot.endEpochMs) ??
-    bars.reduce((best, next) => (next.kcal > best.kcal ? next : best));
+    bars.reduce((best, next) => (next.kcal > (stepsBack > 0 ? best.kcal : 0) ? next : best));
   return {
     index: bars.indexOf(bar),
     name: format(bar.startEpochMs, span === 'hours' ? 'EEE HH:mm' : 'EEE d MMM'),

@@ -83,7 +83,13 @@ export function StepperRow({ name, convert }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: theme.space.sm,
+    paddingVertical: theme.space.xs,
+  },
   // On one line the title takes all the spare room. On a line of its own the stepper does.
   title: {
     flexGrow: 1000,

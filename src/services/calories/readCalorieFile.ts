@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { dialectOf, type Dialect } from '../../domain/calories/dialect';
 import type { CalorieRecord } from '../../domain/calories/record';
@@ -16,7 +17,7 @@ type Chunk = Papa.ParseResult<string[]>;
 /** Every record of the file, or a `Failure` that names the first line at fault. */
 export async function readCalorieFile(file: PickedFile): Promise<CalorieRecord[]> {
   refuseIfTooLarge(file);
-  const text = new TextDecoder().decode(await file.read(file.sizeBytes));
+  const text = legacyHookDecode(await file.read(file.sizeBytes), 'utf-8');
   const dialect = dialectOf(text);
   const readRow = createRowReader(dialect.decimalMark);
   const records: CalorieRecord[] = [];
