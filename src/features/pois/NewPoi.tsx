@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Banner } from '../../components/ui/Banner';
 import { TextField } from '../../components/ui/TextField';
-import { MAX_PASTED_LENGTH } from '../../domain/coordinates';
+import { ThemedText } from '../../components/ui/ThemedText';
+import { formatCoordinates, MAX_PASTED_LENGTH } from '../../domain/coordinates';
 import type { LatLon } from '../../domain/geo';
 import { useLive } from '../../hooks/useLive';
 import { useServices } from '../../hooks/useServices';
@@ -44,6 +45,9 @@ export function PoiAtRider(form: FormProps): ReactNode {
           advice="The POI will be at your last known position."
         />
       )}
+      <ThemedText size="label" color="quiet">
+        {formatCoordinates(at)}
+      </ThemedText>
       <NewPoiForm origin="here" locate={() => at} {...form} />
     </>
   );

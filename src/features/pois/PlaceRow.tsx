@@ -7,6 +7,7 @@ import { ThemedText } from '../../components/ui/ThemedText';
 import { emphasise } from '../../domain/search/emphasis';
 import type { Place } from '../../domain/search/place';
 import { Pointer } from './Pointer';
+import { useIsCramped } from './useIsCramped';
 import { useWayTo } from './useWayTo';
 
 export interface RowLook {
@@ -24,6 +25,7 @@ interface Props extends RowLook {
 /** A POI or a result, with its live distance and direction from the rider. */
 export function PlaceRow({ place, icon, detail, query, onPress }: Props): ReactNode {
   const way = useWayTo(place);
+  const isCramped = useIsCramped();
   return (
     <IconRow
       aria-label={[place.name, detail, way?.spoken].filter(Boolean).join(', ')}
@@ -37,7 +39,7 @@ export function PlaceRow({ place, icon, detail, query, onPress }: Props): ReactN
       onPress={onPress}
       trailing={
         way && (
-          <View style={styles.way}>
+          <View style={isCramped ? styles.stacked : styles.inLine}>
             <Pointer bearingDeg={way.bearingDeg} size={14} color="quiet" />
             <ThemedText size="label" color="quiet" style={styles.distance}>
               {way.distance}
@@ -50,6 +52,7 @@ export function PlaceRow({ place, icon, detail, query, onPress }: Props): ReactN
 }
 
 const styles = StyleSheet.create((theme) => ({
-  way: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },
+  stacked: { alignItems: 'center' },
+  inLine: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },
   distance: { fontVariant: ['tabular-nums'] },
 }));

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Chip } from '../../components/ui/Chip';
 import { Icon } from '../../components/ui/Icon';
@@ -19,17 +20,20 @@ export function TargetChip({ onPress }: { onPress(poiId: string): void }): React
       ) : (
         <Pointer bearingDeg={bearingDeg} size={20} color="navyQuiet" />
       )}
-      <ThemedText medium color="onFill" numberOfLines={1} style={styles.name}>
-        {name}
-      </ThemedText>
-      <ThemedText color="onFill" maxFontSizeMultiplier={1} style={styles.way}>
-        {distance} · {direction}
-      </ThemedText>
+      <View style={styles.words}>
+        <ThemedText medium color="onFill" numberOfLines={1}>
+          {name}
+        </ThemedText>
+        <ThemedText color="onFill" style={styles.way}>
+          {distance} · {direction}
+        </ThemedText>
+      </View>
     </Chip>
   );
 }
 
-const styles = StyleSheet.create({
-  name: { flexShrink: 1 },
-  way: { flexShrink: 0, fontVariant: ['tabular-nums'] },
-});
+const styles = StyleSheet.create((theme) => ({
+  // A long name takes a line of its own, and never squeezes the figures.
+  words: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.space.sm },
+  way: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
+}));

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { ActionButton } from '../../components/ui/ActionButton';
 import { Banner } from '../../components/ui/Banner';
 import { Card } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
 import { RoundButton } from '../../components/ui/RoundButton';
 import { ThemedText } from '../../components/ui/ThemedText';
 import type { Poi } from '../../domain/poi';
@@ -61,14 +63,22 @@ function Offer({ place, poi }: { place: Place; poi: Poi | undefined }): ReactNod
         />
       </View>
       {failure && <Banner tone="danger" {...failure} />}
-      <ButtonPair
-        first={
-          poi
-            ? { label: 'Saved', icon: 'checkmark', look: 'quiet', disabled: true }
-            : { label: 'Save as POI', onPress: save }
-        }
-        second={{ label: 'Set as target', ...(poi && targetButtonOf(poi)), onPress: toggleTarget }}
-      />
+      {poi ? (
+        <View style={styles.row}>
+          <View accessible role="status" aria-live="polite" style={[styles.row, styles.half]}>
+            <Icon name="checkmark-circle" size={20} color="rising" />
+            <ThemedText medium color="rising">
+              Saved
+            </ThemedText>
+          </View>
+          <ActionButton {...targetButtonOf(poi)} style={styles.half} onPress={toggleTarget} />
+        </View>
+      ) : (
+        <ButtonPair
+          first={{ label: 'Save as POI', onPress: save }}
+          second={{ label: 'Set as target', onPress: toggleTarget }}
+        />
+      )}
     </Card>
   );
 }
@@ -85,5 +95,12 @@ const styles = StyleSheet.create((theme) => ({
     marginTop: -theme.space.xs,
     marginRight: -theme.space.sm,
   },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: theme.space.sm,
+  },
+  half: { flexGrow: 1, flexShrink: 1 },
   words: { flex: 1, paddingLeft: theme.space.xs },
 }));

@@ -6,6 +6,7 @@ import { MAX_TEXT_SCALE } from '../../components/ui/ThemedText';
 import { Touchable } from '../../components/ui/Touchable';
 import { MAX_PASTED_LENGTH } from '../../domain/coordinates';
 import { useServices } from '../../hooks/useServices';
+import { useIsCramped } from '../pois/useIsCramped';
 import { useIsSearching, useSearchText } from './useSearch';
 
 const PROMPT = 'Search address or place';
@@ -15,6 +16,7 @@ export function SearchBar(): ReactNode {
   const { theme } = useUnistyles();
   const isOpen = useIsSearching();
   const text = useSearchText();
+  const isCramped = useIsCramped();
   const input = useRef<TextInput>(null);
 
   useEffect(() => {
@@ -42,7 +44,7 @@ export function SearchBar(): ReactNode {
       <TextInput
         ref={input}
         aria-label={PROMPT}
-        placeholder={PROMPT}
+        placeholder={isCramped ? 'Address or place' : PROMPT}
         value={text}
         maxLength={MAX_PASTED_LENGTH}
         autoCapitalize="none"

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useServices } from '../../hooks/useServices';
 import { NearbyButtons } from './NearbyButtons';
@@ -16,7 +16,15 @@ export function SearchOverlay(): ReactNode {
   const [top, setTop] = useState(0);
 
   // Leaving the pane closes search. Leaving the app, to copy an address say, does not.
-  useFocusEffect(useCallback(() => search.close, [search]));
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        Keyboard.dismiss();
+        search.close();
+      },
+      [search],
+    ),
+  );
 
   return (
     <View
@@ -37,7 +45,7 @@ function OpenSearch(): ReactNode {
   return (
     <View style={[styles.fill, styles.stack]} onAccessibilityEscape={close}>
       <View
-        style={styles.scrim}
+        style={styles.beside}
         onStartShouldSetResponder={() => true}
         onResponderRelease={close}
       />
@@ -58,5 +66,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.lg,
     paddingVertical: theme.space.sm,
   },
-  scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: theme.colors.page, opacity: 0.6 },
+  beside: { ...StyleSheet.absoluteFillObject },
 }));

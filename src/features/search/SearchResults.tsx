@@ -10,7 +10,7 @@ import { lookOfPoi } from '../pois/poiWording';
 import { usePoiFinder } from '../pois/usePoiFinder';
 import { AnswerView } from './AnswerView';
 import { listingOf } from './listing';
-import { ATTRIBUTION, lookOfPlace } from './placeLooks';
+import { lookOfPlace } from './placeLooks';
 import { ResultGroup } from './ResultGroup';
 
 export function SearchResults(): ReactNode {
@@ -59,7 +59,7 @@ export function SearchResults(): ReactNode {
       </ScrollView>
       {needsCredit && (
         <ThemedText size="caption" color="quiet" style={styles.credit}>
-          {ATTRIBUTION}
+          © OpenStreetMap contributors
         </ThemedText>
       )}
     </Card>

@@ -23,8 +23,6 @@ export const KIND_LOOKS: Record<PlaceKind, { icon: IconName; label: string }> = 
   waterside: { icon: 'boat-outline', label: 'Waterside' },
 };
 
-export const ATTRIBUTION = '© OpenStreetMap contributors';
-
 export function lookOfPlace({ kind, address }: Place): RowLook {
   if (!kind) return { icon: 'location-outline', detail: address ?? '' };
   return { icon: KIND_LOOKS[kind].icon, detail: address ?? KIND_LOOKS[kind].label };

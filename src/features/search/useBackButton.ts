@@ -6,7 +6,7 @@ import { BackHandler, Platform } from 'react-native';
 export function useBackButton(onBack: () => void): void {
   useFocusEffect(
     useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
+      if (Platform.OS === 'web') return undefined;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         onBack();
         return true;

@@ -1,6 +1,7 @@
 import { distanceM, type LatLon } from '../../domain/geo';
 import type { NearbyKind, Place } from '../../domain/search/place';
 import { DEFAULT_SEARCH_SERVER } from '../../domain/search/server';
+import { byDistance } from '../../domain/search/shortlist';
 import { explain, Failure, type Wording } from '../../lib/failures';
 import type { Core } from '../core';
 import type { MapService } from '../map/mapService';
@@ -25,7 +26,7 @@ interface Lookups {
 }
 
 /** A view nearer to the rider than this has been nudged, not moved to another place. */
-const PANNED_AWAY_M = 500;
+const PANNED_AWAY_M = 1000;
 
 export function createLookups(
   { ports, settings, recorder }: Core,
@@ -37,23 +38,25 @@ export function createLookups(
   );
   let running: AbortController | undefined;
 
-  function whereToLook(): { near: LatLon | undefined; isNearRider: boolean } {
-    const rider = recorder.live.getState().position;
-    const view = map.viewCentre() ?? undefined;
-    const isViewOnRider = (at: LatLon): boolean =>
-      !view || settings.store.getState().tracking || distanceM(at, view) < PANNED_AWAY_M;
-    return rider && isViewOnRider(rider)
-      ? { near: { lat: rider.lat, lon: rider.lon }, isNearRider: true }
-      : { near: view, isNearRider: false };
+  function whereToLook(rider: LatLon | undefined): LatLon | undefined {
+    const view = map.viewCentre();
+    if (!rider || !view) return view ?? rider;
+    const isViewOnRider =
+      settings.store.getState().tracking || distanceM(rider, view) < PANNED_AWAY_M;
+    return isViewOnRider ? rider : view;
   }
 
   async function ask(asked: Asked, signal: AbortSignal): Promise<Lookup> {
-    const { near, isNearRider } = whereToLook();
+    const { position } = recorder.live.getState();
+    const rider = position ? { lat: position.lat, lon: position.lon } : undefined;
+    const near = whereToLook(rider);
     if (asked.nearby && !near) return { ...asked, status: 'nowhere-to-look' };
     try {
       if (await ports.device.isOffline()) throw new Failure('search-offline');
-      const places = await server.search(asked.words, { near, kind: asked.nearby, signal });
-      return { ...asked, status: 'found', places, isNearRider };
+      const found = await server.search(asked.words, { near, kind: asked.nearby, signal });
+      // Wherever they were looked for, each row shows its distance from the rider.
+      const places = asked.nearby && rider ? byDistance(found, rider) : found;
+      return { ...asked, status: 'found', places, isNearRider: near === rider };
     } catch (error) {
       return { ...asked, status: 'failed', wording: explain(error, 'search-unavailable') };
     }
