@@ -4,15 +4,20 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../../components/ui/Icon';
 import { ThemedText } from '../../components/ui/ThemedText';
 import { Touchable } from '../../components/ui/Touchable';
+import { useServices } from '../../hooks/useServices';
 
 export function FollowingRow(): ReactNode {
   const navigation = useNavigation();
+  const { map, route } = useServices();
+
+  function showOnMap(): void {
+    // A long route may still be loading.
+    if (route.followed.getState().route) map.showWholeRide();
+    navigation.navigate('Panes', { screen: 'Map' }, { pop: true });
+  }
+
   return (
-    <Touchable
-      aria-label="Following. Show on map"
-      onPress={() => navigation.navigate('Panes', { screen: 'Map' }, { pop: true })}
-      style={styles.row}
-    >
+    <Touchable aria-label="Following. Show on map" onPress={showOnMap} style={styles.row}>
       <Icon name="navigate" size={18} color="falling" />
       <ThemedText medium color="falling" style={styles.state}>
         Following

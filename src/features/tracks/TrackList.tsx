@@ -19,9 +19,12 @@ import { sectionsOf } from './trackSections';
 /** Screenfuls of rows kept drawn. The default of 21 would load page after page on opening. */
 const WINDOW_SIZE = 5;
 
+/** Enough for a tall phone, given that each month's heading and ending count as cells. */
+const FIRST_CELLS = 16;
+
 export function TrackList(): ReactNode {
-  const saved = useSavedTracks();
   const followed = useTrack(useSetting('followedTrackId')).data ?? null;
+  const saved = useSavedTracks();
   // Asking for a page during a refresh would otherwise cancel the refresh.
   const loadMore = (): void => void saved.fetchNextPage({ cancelRefetch: false });
   return (
@@ -83,6 +86,7 @@ function Months({ tracks, followed, onEndReached }: MonthsProps): ReactNode {
       key={followed?.id}
       sections={sections}
       stickySectionHeadersEnabled={false}
+      initialNumToRender={FIRST_CELLS}
       windowSize={WINDOW_SIZE}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}

@@ -13,9 +13,14 @@ import { summariseTrack } from './trackSummary';
 const HEADLINE_SCALE = 0.88;
 const DETAIL_SCALE = 0.65;
 
-export function TrackSummaryCards({ track }: { track: Track }): ReactNode {
+interface Props {
+  track: Track;
+  hasElevation: boolean;
+}
+
+export function TrackSummaryCards({ track, hasElevation }: Props): ReactNode {
   const mainFontPt = useSetting('mainFontPt');
-  const { when, headline, details } = summariseTrack(track, useSetting('units'));
+  const { when, headline, details } = summariseTrack(track, hasElevation, useSetting('units'));
   const ptAt = (scale: number): number =>
     Math.max(METRICS.fontSize.caption, Math.round(mainFontPt * scale));
   return (

@@ -6,8 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { TrackProfile } from '../../domain/chart/trackProfile';
-import type { LatLon } from '../../domain/geo';
-import type { Track } from '../../domain/track';
+import type { Track, TrackPoint } from '../../domain/track';
 import { useInView } from '../../hooks/useInView';
 import { useServices } from '../../hooks/useServices';
 import { useStored } from '../../hooks/useStored';
@@ -42,7 +41,7 @@ export function useMonthSums(monthEpochMs: number): UseQueryResult<RideSums> {
 
 // A saved track's points never change, so these two are under no topic and outlast a rename.
 
-export function useSketch(track: Track): UseQueryResult<LatLon[][]> {
+export function useSketch(track: Track): UseQueryResult<TrackPoint[][]> {
   const { tracks } = useServices();
   return useQuery({ queryKey: ['sketch', track.id], queryFn: () => tracks.sketch(track) });
 }

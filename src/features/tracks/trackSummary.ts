@@ -3,7 +3,14 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { Stat } from '../../components/ui/StatGrid';
 import type { Units } from '../../domain/settings';
 import type { Track } from '../../domain/track';
-import { DASH, durationOf, energyOf, formatTimeOfDay, quantityOf } from '../../lib/format';
+import {
+  DASH,
+  durationOf,
+  energyOf,
+  formatTimeOfDay,
+  quantityOf,
+  type Quantity,
+} from '../../lib/format';
 import { isTimed } from './trackWording';
 
 interface TrackSummary {
@@ -12,34 +19,41 @@ interface TrackSummary {
   details: Stat[];
 }
 
-export function summariseTrack(track: Track, units: Units): TrackSummary {
+export function summariseTrack(track: Track, hasElevation: boolean, units: Units): TrackSummary {
   const ifTimed = (value: number): number | null => (isTimed(track) ? value : null);
-  const calories = energyOf(track.caloriesKcal);
+  const heightOf = (valueM: number): Quantity =>
+    quantityOf('elevation', hasElevation ? valueM : null, units);
+  const elapsed = { label: 'Elapsed', ...durationOf(ifTimed(track.elapsedTimeS)) };
+  const gain = { label: 'Gain', ...heightOf(track.elevGainM) };
+  const loss = { label: 'Loss', ...heightOf(track.elevLossM) };
+  const pace = [
+    { label: 'Avg speed', ...quantityOf('speed', ifTimed(track.avgSpeedMs), units) },
+    { label: 'Max speed', ...quantityOf('speed', ifTimed(track.maxSpeedMs), units) },
+    { label: 'Moving', ...durationOf(ifTimed(track.movingTimeS)) },
+    {
+      label: 'Calories',
+      ...energyOf(track.caloriesKcal),
+      ...(track.source === 'imported' && { value: DASH, spoken: 'not counted' }),
+    },
+  ];
+  // Of a planned route, a rider asks how far and how high.
+  const isPlan = hasElevation && !isTimed(track);
   return {
     when: whenOf(track),
     headline: [
       { label: 'Distance', ...quantityOf('distance', track.distanceM, units) },
-      { label: 'Elapsed', ...durationOf(ifTimed(track.elapsedTimeS)) },
+      isPlan ? gain : elapsed,
     ],
-    details: [
-      { label: 'Avg speed', ...quantityOf('speed', ifTimed(track.avgSpeedMs), units) },
-      { label: 'Max speed', ...quantityOf('speed', ifTimed(track.maxSpeedMs), units) },
-      { label: 'Moving', ...durationOf(ifTimed(track.movingTimeS)) },
-      {
-        label: 'Calories',
-        ...calories,
-        ...(track.source === 'imported' && { value: DASH, spoken: 'not counted' }),
-      },
-      { label: 'Gain', ...quantityOf('elevation', track.elevGainM, units) },
-      { label: 'Loss', ...quantityOf('elevation', track.elevLossM, units) },
-    ],
+    details: isPlan ? [loss, elapsed, ...pace] : [...pace, gain, loss],
   };
 }
 
-/** Only an import without dates has no end, and its start is then when it was imported. */
-function whenOf({ startedAt, endedAt }: Track): string {
+function whenOf(track: Track): string {
+  const { startedAt, endedAt } = track;
   const day = format(startedAt, 'EEE d MMM yyyy');
+  // Only an import without dates has no end, and its start is then when it was imported.
   if (endedAt === null) return `Imported ${day}`;
+  if (!isTimed(track)) return day;
   const end = isSameDay(startedAt, endedAt) ? ` – ${formatTimeOfDay(endedAt)}` : '';
   return `${day}, ${formatTimeOfDay(startedAt)}${end}`;
 }

@@ -20,11 +20,13 @@ export function wordRow(track: Track, isFollowed: boolean, units: Units): RowWor
   const isImported = track.source === 'imported';
   const importMark = isFollowed ? 'Following' : 'Imported';
   const mark = isImported ? importMark : null;
+  // The followed route has no month's heading above it to give the year.
+  const importDate = isFollowed ? 'd MMM yyyy' : 'd MMM';
   const time = isImported ? '' : `, ${formatTimeOfDay(start)}`;
   const distance = quantityOf('distance', track.distanceM, units);
   const duration = durationOf(isTimed(track) ? track.elapsedTimeS : null);
   return {
-    date: format(start, isImported ? 'd MMM' : 'EEE d MMM') + time,
+    date: format(start, isImported ? importDate : 'EEE d MMM') + time,
     mark,
     distance: withUnit(distance),
     duration: duration.value,

@@ -35,10 +35,10 @@ export function createFollowing({ settings, recorder, notices }: Core): Followin
     async welcome({ kind, track }) {
       const title = kind === 'added' ? 'Route imported' : 'Already imported';
       if (isRidingAnotherRoute(track)) {
-        notices.tell(title, `“${track.name}” is in your tracks.`);
+        notices.tell(title, 'Choose in Tracks whether to follow it.');
         routeOffer.setState({ track });
       } else {
-        notices.tell(title, `Following “${track.name}”, the red line on the map.`);
+        notices.tell(title, 'It is the red line on the map.');
         await follow(track.id);
       }
     },

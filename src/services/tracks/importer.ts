@@ -11,7 +11,7 @@ import { readGpxFile } from './readGpxFile';
 type ImportOutcome = StoredImport | { kind: 'cancelled' };
 
 interface ImportProgress {
-  /** Null unless a file is being imported. */
+  /** Null unless a file that takes a while is being imported. */
   fileName: string | null;
   percent: number;
 }
@@ -22,6 +22,9 @@ export interface Importer {
   importFile(file: PickedFile): Promise<ImportOutcome>;
   cancelImport(): void;
 }
+
+/** A smaller file is done so soon that its progress would only flash. */
+const QUICK_BYTES = 200_000;
 
 const IDLE: ImportProgress = { fileName: null, percent: 0 };
 
@@ -52,7 +55,7 @@ export function createImporter({ database, changes, lifecycle, ports }: Core): I
 
   async function importNow(file: PickedFile): Promise<ImportOutcome> {
     isCancelled = false;
-    importProgress.setState({ fileName: file.name, percent: 0 });
+    if (file.sizeBytes > QUICK_BYTES) importProgress.setState({ fileName: file.name });
     try {
       return await store(file);
     } catch (error) {

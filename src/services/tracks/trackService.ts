@@ -1,7 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { createProfileBuilder, type TrackProfile } from '../../domain/chart/trackProfile';
-import type { LatLon } from '../../domain/geo';
-import { splitBySegment, type Track } from '../../domain/track';
+import { splitBySegment, type Track, type TrackPoint } from '../../domain/track';
 import type { Core } from '../core';
 import { forEachPointPage, samplePoints } from '../db/trackPoints';
 import {
@@ -29,7 +28,7 @@ export interface TrackService extends Importer, Exporter, Omit<Following, 'welco
   sumMonth(startEpochMs: number): Promise<RideSums>;
   find(id: string): Promise<Track | null>;
   /** Enough of the track to draw it small, at a cost that ignores its length. */
-  sketch(track: Track): Promise<LatLon[][]>;
+  sketch(track: Track): Promise<TrackPoint[][]>;
   profile(track: Track, signal?: AbortSignal): Promise<TrackProfile>;
   rename(id: string, name: string): Promise<void>;
   remove(id: string): Promise<void>;
