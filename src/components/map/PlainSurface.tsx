@@ -15,6 +15,7 @@ import { project, type Camera, type Size } from '../../domain/map/camera';
 import { isInFrame } from '../../domain/map/frame';
 import type { Point } from '../../domain/map/world';
 import { BareView } from './bareViews';
+import { useMayAnimate } from '../ui/motion';
 import { NAME_BOX } from './PinName';
 import { createHand, type Hand } from './plain/hand';
 import { LineSheet } from './plain/LineSheet';
@@ -45,7 +46,11 @@ export function PlainSurface(props: Props): ReactNode {
     () => size && { x: size.width / 2, y: (size.height - bottomInset) / 2 },
     [size, bottomInset],
   );
-  const hand = useMemo(() => listener && createHand(stage, listener), [stage, listener]);
+  const mayAnimate = useMayAnimate();
+  const hand = useMemo(
+    () => listener && createHand(stage, listener, mayAnimate),
+    [stage, listener, mayAnimate],
+  );
 
   useLayoutEffect(() => {
     if (centre) hand?.centreOn(centre);

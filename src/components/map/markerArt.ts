@@ -68,7 +68,7 @@ export const MARKER_ART: Record<MarkerName, MarkerArt> = {
     stroked(disc(8.5, y), navy, 2.5),
     { d: disc(3.5, y), fill: navy },
   ]),
-  picked: drop(16, accentFill, (y) => [stroked(`${disc(5.5, y - 1)}M4 ${y + 3}l4 4`, onFill, 2.5)]),
+  picked: drop(16, accentFill, (y) => [{ d: disc(6, y), fill: onFill }]),
   waypoint: drop(10, route, (y) => [{ d: `M0 ${y - 5}l5 5l-5 5l-5 -5Z`, fill: onFill }]),
   start: centred(22, rimmed(disc(9), rising), { d: 'M-2.5 -4L4.5 0L-2.5 4Z', fill: onFill }),
   // A flag, so that it still shows behind the start of a loop.

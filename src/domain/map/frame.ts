@@ -9,6 +9,11 @@ export interface Frame extends Size {
   camera: Camera;
 }
 
+const SCENERY_MARGIN_DP = 200;
+
+/** Enough of that margin is kept for the map behind the figures, and for half a pin's name. */
+const SCENERY_RESERVE_DP = 100;
+
 const CORNERS: readonly Point[] = [
   { x: -0.5, y: -0.5 },
   { x: 0.5, y: -0.5 },
@@ -30,6 +35,14 @@ export function frameHolds(frame: Frame, camera: Camera, view: Size): boolean {
     const corner = unproject(camera, { x: x * view.width, y: y * view.height });
     return isInFrame(frame, project(frame.camera, corner));
   });
+}
+
+/** The frame for pins and exact lines. It is `last` itself for as long as that one serves. */
+export function sceneryFrame(camera: Camera, view: Size, last?: Frame): Frame {
+  const serves =
+    last?.camera.zoom === camera.zoom &&
+    frameHolds(last, camera, frameAround(camera, view, SCENERY_RESERVE_DP));
+  return serves ? last : frameAround(camera, view, SCENERY_MARGIN_DP);
 }
 
 /** From the frame's centre to its corners, as a share of the world's width. */

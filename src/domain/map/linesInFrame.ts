@@ -3,35 +3,54 @@ import { DETAIL_ZOOMS, type Line, type Piece, type Sketch, type Vertex } from '.
 import { nearestCopy, toWorld } from './world';
 
 /** What one sketch may hand to a surface, however long it is. */
-export const MAX_VERTICES = 3000;
+export const MAX_VERTICES = 4000;
 export const MAX_LINES = 200;
+
+const MAX_NEAR_VERTICES = 3000;
 
 /** Beyond the frame a rough line does, to have something there while a gesture reveals it. */
 const LEVELS_ROUGHER_OUTSIDE = 2;
 
 const ROUGHEST = DETAIL_ZOOMS.length - 1;
 
-/** A line for each frozen segment: as exact as the zoom can show in the frame, rough outside it. */
-export function linesInFrame(frozen: Sketch['frozen'], frame: Frame): Line[] {
+/** The frozen lines: as exact as the zoom can show in the frame, and rough outside it. */
+export function linesInFrame(frozen: Sketch['frozen'], frame: Frame): readonly Line[] {
   const isNear = nearTest(frame);
-  const segments = withinLineLimit(frozen, isNear);
   const near: Piece[] = [];
   const far: Piece[] = [];
-  for (const piece of segments.flat()) (isNear(piece) ? near : far).push(piece);
+  for (const piece of frozen.flat()) (isNear(piece) ? near : far).push(piece);
 
-  const exactLevel = Math.max(0, DETAIL_ZOOMS.findIndex((zoom) => zoom < frame.camera.zoom) - 1);
-  const nearLevel = levelWithin(near, exactLevel, MAX_VERTICES - vertexCount(far, ROUGHEST));
+  const firstTooRough = DETAIL_ZOOMS.findIndex((zoom) => zoom < frame.camera.zoom);
+  const nearLevel = levelWithin(near, Math.max(0, firstTooRough - 1), MAX_NEAR_VERTICES);
   const spare = MAX_VERTICES - vertexCount(near, nearLevel);
-  const farLevel = levelWithin(far, nearLevel + LEVELS_ROUGHER_OUTSIDE, spare);
+  const farLevel = levelWithin(
+    far,
+    nearLevel + LEVELS_ROUGHER_OUTSIDE,
+    MAX_VERTICES - MAX_NEAR_VERTICES,
+  );
+  const hasRoomForFar = frozen.length <= MAX_LINES && vertexCount(far, farLevel) <= spare;
 
-  return segments.map((pieces) => {
-    const line: Vertex[] = [];
-    for (const piece of pieces) {
-      line.pop();
-      line.push(...(piece.levels[isNear(piece) ? nearLevel : farLevel] ?? []));
-    }
-    return spreadOver(line, MAX_VERTICES);
+  const nearPieces = new Set(near);
+  const lines = joinUp(frozen, (piece) => {
+    if (nearPieces.has(piece)) return piece.levels[nearLevel];
+    return hasRoomForFar ? piece.levels[farLevel] : undefined;
   });
+  return withinLimits(lines);
+}
+
+/** Neighbouring pieces become one line, which a segment's end or a piece left out breaks. */
+function joinUp(frozen: Sketch['frozen'], lineOf: (piece: Piece) => Line | undefined): Line[] {
+  const lines: Line[] = [];
+  for (const pieces of frozen) {
+    let line: Vertex[] | null = null;
+    for (const piece of pieces) {
+      const stretch = lineOf(piece);
+      if (!stretch) line = null;
+      else if (line) line.splice(-1, 1, ...stretch);
+      else lines.push((line = [...stretch]));
+    }
+  }
+  return lines;
 }
 
 function nearTest(frame: Frame): (piece: Piece) => boolean {
@@ -44,16 +63,13 @@ function nearTest(frame: Frame): (piece: Piece) => boolean {
   };
 }
 
-function withinLineLimit(
-  frozen: Sketch['frozen'],
-  isNear: (piece: Piece) => boolean,
-): Sketch['frozen'] {
-  const segments = frozen.filter((pieces) => pieces.length > 0);
-  if (segments.length <= MAX_LINES) return segments;
-  return spreadOver(
-    segments.filter((pieces) => pieces.some(isNear)),
-    MAX_LINES,
-  );
+/** The last resort, for a huge or shattered route seen whole. */
+function withinLimits(all: readonly Line[]): readonly Line[] {
+  const lines = spreadOver(all, MAX_LINES);
+  const total = lines.reduce((count, line) => count + line.length, 0);
+  if (total <= MAX_VERTICES) return lines;
+  const share = (MAX_VERTICES - 2 * lines.length) / total;
+  return lines.map((line) => spreadOver(line, 2 + Math.floor(line.length * share)));
 }
 
 function levelWithin(pieces: readonly Piece[], wanted: number, budget: number): number {

@@ -55,6 +55,10 @@ export function liftPen(sketch: Sketch): Sketch {
   return { frozen: closed.at(-1)?.length ? closed.concat([[]]) : closed, tail: [] };
 }
 
+export function sketchOf(lines: readonly (readonly LatLon[])[]): Sketch {
+  return lines.reduce((sketch, line) => liftPen(extendSketch(sketch, line)), EMPTY_SKETCH);
+}
+
 /** Null when nothing has been sketched. */
 export function boxOfSketches(sketches: readonly Sketch[]): Box | null {
   const boxes = sketches.flatMap(({ frozen, tail }) => [

@@ -5,6 +5,7 @@ import { useSize } from '../../components/map/useSize';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import { METRICS } from '../../theme/tokens';
+import { useIsSearching } from '../search/useSearch';
 import { MapButtons } from './MapButtons';
 
 const { space, size } = METRICS;
@@ -34,6 +35,7 @@ interface Props extends PropsWithChildren {
 export function MapLayout(props: Props): ReactNode {
   const { map } = useServices();
   const showsSearch = useSetting('showSearch');
+  const isSearching = useIsSearching();
   const [open, onOpenLayout] = useSize();
   const [cards, onCardsLayout] = useSize();
   const openHeight = open?.height ?? Infinity;
@@ -58,14 +60,16 @@ export function MapLayout(props: Props): ReactNode {
             <BareView style={styles.slot}>{props.targetChip}</BareView>
             {!showsSearch && props.menuButton}
           </BareView>
-          <BareView style={isShort ? styles.stack : styles.row}>
-            <BareView style={isShort ? styles.stack : [styles.slot, styles.aboveLogo]}>
-              {openHeight >= HEIGHT_FOR_ROUTE_CHIP && props.routeChip}
+          {!isSearching && (
+            <BareView style={isShort ? styles.stack : styles.row}>
+              <BareView style={isShort ? styles.stack : [styles.slot, styles.aboveLogo]}>
+                {openHeight >= HEIGHT_FOR_ROUTE_CHIP && props.routeChip}
+              </BareView>
+              <MapButtons isRow={isShort} />
             </BareView>
-            <MapButtons isRow={isShort} />
-          </BareView>
+          )}
         </BareView>
-        <BareView style={styles.cards} onLayout={onCardsLayout}>
+        <BareView testID="map-cards" style={styles.cards} onLayout={onCardsLayout}>
           {props.cards}
         </BareView>
         {props.children}

@@ -4,7 +4,7 @@ import { fitCamera, type Size } from '../../domain/map/camera';
 import { directionMarks } from '../../domain/map/directionMarks';
 import { linesInFrame } from '../../domain/map/linesInFrame';
 import { pinsInFrame, routePins } from '../../domain/map/pins';
-import { boxOfSketches, EMPTY_SKETCH, extendSketch, liftPen } from '../../domain/map/sketch';
+import { boxOfSketches, sketchOf } from '../../domain/map/sketch';
 import type { Track } from '../../domain/track';
 
 /** A track fitted to a view: green if it was ridden, red if imported. Null if it has no points. */
@@ -13,7 +13,7 @@ export function stillPicture(
   source: Track['source'],
   size: Size,
 ): Omit<SurfaceProps, 'lineWidth'> | null {
-  const sketch = lines.reduce((sofar, line) => liftPen(extendSketch(sofar, line)), EMPTY_SKETCH);
+  const sketch = sketchOf(lines);
   const box = boxOfSketches([sketch]);
   if (!box) return null;
   const frame = { ...size, camera: fitCamera(box, size) };

@@ -24,9 +24,10 @@ export function GoogleSurface(props: Props): ReactNode {
     [firstCamera, listener],
   );
 
+  // On Android new padding stops the camera where it is, so the order is given again.
   useEffect(() => {
     if (isReady) order(move);
-  }, [order, move, isReady]);
+  }, [order, move, isReady, bottomInset]);
 
   const countFingers = ({ nativeEvent }: GestureResponderEvent): void =>
     onFingers(nativeEvent.touches.length);

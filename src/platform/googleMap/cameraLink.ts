@@ -10,24 +10,25 @@ import { fromGoogleCamera, toGoogleCamera } from './convert';
 /** A lifted finger may yet become a double tap or a fling, which an order would cut short. */
 const QUIET_MS = 350;
 
-/** Longer than any fling. It keeps a lost event from stopping the map for the rest of the ride. */
-const GIVE_UP_MS = 3000;
+/** Keeps a lost event from holding the map still for the rest of the ride. */
+const GIVE_UP_MS = 10_000;
 
-export type GoogleView = Pick<MapView, 'getCamera' | 'setCamera' | 'animateCamera'>;
+type GoogleView = Pick<MapView, 'getCamera' | 'setCamera' | 'animateCamera'>;
 
 /** Takes orders to Google's camera, and turns its events into grabs and releases. */
-export interface CameraLink {
+interface CameraLink {
   attach(view: GoogleView | null): void;
+  /** The first order, and one that is given again, is carried out as a jump. */
   order(move: CameraMove): void;
   onFingers(count: number): void;
   onMoveStart(region: Region, details: Details): void;
-  onMove(): void;
+  onMove(region: Region, details: Details): void;
   onMoveEnd(): void;
 }
 
 /**
- * Google's events have no finger count, and a camera order overwrites their `isGesture`. So only a
- * movement's start is believed, and what it did is read from the camera before and after.
+ * Google's events have no finger count, and a camera order overwrites their `isGesture`. So that
+ * flag only ever begins a stroke, and what the stroke did is read from the camera before and after.
  */
 export function createCameraLink(first: Camera, listener?: MapListener): CameraLink {
   const enqueue = createQueue();
@@ -37,6 +38,7 @@ export function createCameraLink(first: Camera, listener?: MapListener): CameraL
   /** Null once an order has changed it, since a later order can cut that change short. */
   let restingZoom: number | null = first.zoom;
   let hold: { strokes: Stroke[]; hasFinger: boolean; isMoving: boolean } | null = null;
+  let lastMove: CameraMove | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function look(): Promise<void> {
@@ -65,9 +67,9 @@ export function createCameraLink(first: Camera, listener?: MapListener): CameraL
   function releaseWhenQuiet(): void {
     clearTimeout(timer);
     timer = undefined;
-    if (!hold || hold.hasFinger) return;
-    const { strokes, isMoving } = hold;
-    const own = (timer = setTimeout(release, isMoving ? GIVE_UP_MS : QUIET_MS));
+    if (!hold) return;
+    const { strokes, hasFinger, isMoving } = hold;
+    const own = (timer = setTimeout(release, hasFinger || isMoving ? GIVE_UP_MS : QUIET_MS));
 
     function release(): void {
       endStroke();
@@ -82,16 +84,18 @@ export function createCameraLink(first: Camera, listener?: MapListener): CameraL
 
   return {
     attach: (next) => void (view = next),
-    order({ camera, motion }) {
+    order(move) {
+      const { camera } = move;
+      const motion = lastMove && lastMove !== move ? move.motion : 'jump';
+      lastMove = move;
+      // It was on its way when the finger came down. The release brings a fresh one.
+      if (hold) return;
       const { center, heading, zoom } = toGoogleCamera(camera);
       if (zoom !== restingZoom) restingZoom = null;
       const changes = { center, heading, ...(restingZoom === null && { zoom }) };
       if (motion === 'jump') view?.setCamera({ ...changes, zoom });
       else view?.animateCamera(changes, { duration: MOTION_MS[motion] });
       known = camera;
-      // No order is given under a finger, so any hold has ended unheard, as when a sheet opened.
-      hold = null;
-      releaseWhenQuiet();
     },
     onFingers(count) {
       if (count > 0 || hold) grab().hasFinger = count > 0;
@@ -103,7 +107,9 @@ export function createCameraLink(first: Camera, listener?: MapListener): CameraL
       grab().isMoving = true;
       releaseWhenQuiet();
     },
-    onMove() {
+    onMove(_, { isGesture }) {
+      // The end of an interrupted glide can arrive after the start of the drag.
+      if (isGesture) grab().isMoving = true;
       if (hold?.isMoving) releaseWhenQuiet();
     },
     onMoveEnd() {

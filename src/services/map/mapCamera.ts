@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { distanceM } from '../../domain/geo';
 import type { Size } from '../../domain/map/camera';
-import { frameAround, frameHolds, type Frame } from '../../domain/map/frame';
+import { sceneryFrame, type Frame } from '../../domain/map/frame';
 import {
   startTracking,
   stepTracking,
@@ -9,12 +9,6 @@ import {
   type TrackingEvent,
 } from '../../domain/map/tracking';
 import type { Core } from '../core';
-
-/** How far beyond the view pins and exact lines are drawn. */
-const FRAME_MARGIN_DP = 200;
-
-/** Enough of that margin is kept for the map behind the figures, and for half a pin's name. */
-const RESERVE_DP = 100;
 
 /** While following, the view is written down this often, in case the app is killed. */
 const SAVE_EVERY_M = 250;
@@ -44,15 +38,11 @@ export function createMapCamera({ settings, recorder, notices, lifecycle }: Core
   function steer(event: TrackingEvent): void {
     const { tracking: before, size, frame } = view.getState();
     const tracking = stepTracking(before, event);
-    const { camera } = tracking.move;
-    const keepsFrame =
-      camera.zoom === frame.camera.zoom &&
-      frameHolds(frame, camera, frameAround(camera, size, RESERVE_DP));
-    view.setState(keepsFrame ? { tracking } : viewOf(tracking, size));
+    view.setState(viewOf(tracking, size, frame));
 
     if (before.isOn && !tracking.isOn && event.kind !== 'switch') {
       void settings.update({ tracking: false });
-      if (event.kind === 'release') notices.tell('Tracking off');
+      if (event.kind === 'release') notices.tell('Tracking off', 'Tap the arrow to re-centre.');
     }
     saveView(event.kind === 'fix' ? SAVE_EVERY_M : 0);
   }
@@ -94,6 +84,6 @@ export function createMapCamera({ settings, recorder, notices, lifecycle }: Core
   };
 }
 
-function viewOf(tracking: Tracking, size: Size): MapView {
-  return { tracking, size, frame: frameAround(tracking.move.camera, size, FRAME_MARGIN_DP) };
+function viewOf(tracking: Tracking, size: Size, lastFrame?: Frame): MapView {
+  return { tracking, size, frame: sceneryFrame(tracking.move.camera, size, lastFrame) };
 }

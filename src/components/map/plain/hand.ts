@@ -19,7 +19,7 @@ export interface Hand {
 }
 
 /** The plain surface's gestures. */
-export function createHand(stage: Stage, listener: MapListener): Hand {
+export function createHand(stage: Stage, listener: MapListener, mayCoast: boolean): Hand {
   let centre: Point = { x: 0, y: 0 };
   let touch = { start: centre, dragDp: 0, hasPinched: false, isDown: false };
 
@@ -50,7 +50,8 @@ export function createHand(stage: Stage, listener: MapListener): Hand {
     .onFinalize(({ velocityX, velocityY }, hasDragged) => {
       if (!touch.isDown) return;
       const coast = { x: velocityX * COAST_S, y: velocityY * COAST_S };
-      release(hasDragged && !touch.hasPinched ? dragged(cameraNow(), coast) : cameraNow());
+      const isFlick = mayCoast && hasDragged && !touch.hasPinched;
+      release(isFlick ? dragged(cameraNow(), coast) : cameraNow());
     });
 
   const pinch = Gesture.Pinch()
