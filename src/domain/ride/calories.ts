@@ -14,10 +14,9 @@ export function burnsOf(
   const burns: CalorieBurn[] = [];
   let fromMs = endEpochMs - movingS * 1000;
   while (fromMs < endEpochMs) {
-    const hourStartMs = localHourStartMs(fromMs);
-    const untilMs = Math.min(endEpochMs, hourStartMs + HOUR_MS);
+    const untilMs = Math.min(endEpochMs, onTheHourMs(fromMs) + HOUR_MS);
     burns.push({
-      hourStart: new Date(hourStartMs).toISOString(),
+      hourStart: new Date(localHourStartMs(fromMs)).toISOString(),
       kcal: (kcalPerMinute * (untilMs - fromMs)) / 60_000,
     });
     fromMs = untilMs;
@@ -30,8 +29,18 @@ export function burnsOf(
  * is ambiguous in the hour that repeats when summer time ends.
  */
 export function localHourStartMs(epochMs: number): number {
-  const offsetMs = new Date(epochMs).getTimezoneOffset() * 60_000;
+  const startMs = onTheHourMs(epochMs);
+  // Where summer time shifts by half an hour, the hour that follows begins at the shift.
+  return startMs + (Math.abs(zoneOffsetMs(startMs) - zoneOffsetMs(epochMs)) % HOUR_MS);
+}
+
+function onTheHourMs(epochMs: number): number {
+  const offsetMs = zoneOffsetMs(epochMs);
   return Math.floor((epochMs - offsetMs) / HOUR_MS) * HOUR_MS + offsetMs;
+}
+
+function zoneOffsetMs(epochMs: number): number {
+  return new Date(epochMs).getTimezoneOffset() * 60_000;
 }
 
 function metAt(speedMs: number): number {

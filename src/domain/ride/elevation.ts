@@ -19,6 +19,9 @@ const SETTLING_S = 60;
 /** Nothing rideable is steeper. */
 const STEEPEST_SLOPE = 0.5;
 
+/** From one reading to the next, noise stays within this. More is a glitch or a change of source. */
+const GLITCH_M = 15;
+
 /** The stretch of road that the gradient speaks of on clean altitude. Slack lengthens it. */
 const GRADIENT_RUN_M = 40;
 
@@ -47,7 +50,9 @@ export function filterElevation(
     return { altM: readingM, smoothedM: readingM, readingM, noise: USUAL_NOISE, riseM: 0, runM: 0 };
   }
   if (stepM === 0) return atRest(elevation, readingM, stepS);
-  const noise = observeNoise(elevation.noise, readingM - elevation.readingM, stepS);
+  const changeM = readingM - elevation.readingM;
+  if (Math.abs(changeM) > GLITCH_M + STEEPEST_SLOPE * stepM) return { ...elevation, readingM };
+  const noise = observeNoise(elevation.noise, changeM, stepS);
   const smoothedM = approach(
     elevation.smoothedM,
     readingM,

@@ -69,3 +69,12 @@ test('hours in Kathmandu begin at a quarter past in UTC', () => {
     '2027-03-01T06:15:00.000Z': expect.closeTo(98),
   });
 });
+
+test('the half-hour shift on Lord Howe Island begins an hour', () => {
+  inZone((epochMs) => (epochMs < Date.parse('2026-10-03T15:30Z') ? 630 : 660));
+  expect(rideAt20('2026-10-03T15:20Z', 3000).kcalByHour).toEqual({
+    '2026-10-03T14:30:00.000Z': expect.closeTo(98),
+    '2026-10-03T15:30:00.000Z': expect.closeTo(294),
+    '2026-10-03T16:00:00.000Z': expect.closeTo(98),
+  });
+});

@@ -241,6 +241,12 @@ describe('elevation', () => {
     expect(totals.elevGainM).toBe(0);
   });
 
+  test('ignores one wild altitude', () => {
+    const { totals, beeps } = over(120, (second) => (second === 90 ? 0 : 100));
+    expect(totals).toMatchObject({ elevGainM: 0, elevLossM: 0 });
+    expect(beeps).toEqual([]);
+  });
+
   test('is frozen at a red light', () => {
     const fixes = road([
       [60, 18],
