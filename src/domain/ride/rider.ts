@@ -1,6 +1,5 @@
 import { bearingDeg, distanceM, type LatLon } from '../geo';
 import { filterElevation, type Elevation } from './elevation';
-import { MAX_ACCURACY_M } from './gates';
 import { effortOf, MIN_MOVING_SPEED_MS, NO_EFFORT, type Effort } from './movingTime';
 import { smoothPosition } from './position';
 import { filterSpeed, type SpeedFilter } from './speed';
@@ -133,18 +132,14 @@ function nextPlace(
     isRolling ? speed.speedMs : 0,
   );
   if (!before.standstill && isRolling) {
-    // A fix with an impossible speed is no better placed than the worst, whatever it claims.
-    const accuracyM = speed.doubted ? MAX_ACCURACY_M : fix.accuracyM;
-    return {
-      position: smoothPosition(before.position, fix, accuracyM, stepS),
-      standstill: null,
-      effort,
-    };
+    const position = smoothPosition(before.position, fix, stepS, speed.doubted !== null);
+    return { position, standstill: null, effort };
   }
   const step = { from: before.fix, to: fix, isRolling, effort };
   const standstill = watchForStart(before.standstill ?? standAt(before.fix), step);
-  if (standstill.verdict !== 'left')
+  if (standstill.verdict !== 'left') {
     return { position: before.position, standstill, effort: NO_EFFORT };
+  }
   const position = { lat: fix.lat, lon: fix.lon };
   return {
     position,

@@ -55,16 +55,20 @@ export function stepRide(before: Ride, received: Fix, rules: RideRules, nowMs: n
   const isOld = latest !== undefined && fix.epochMs <= latest.epochMs;
   if (isOld || isFromTheFuture(timed.skew, fix.epochMs, nowMs)) return storeNothing(timed);
   const ride = hear(timed, fix, nowMs);
-  if (!isAccurate(fix)) return storeNothing(ride);
+  return isAccurate(fix) ? follow(ride, fix, rules, nowMs) : storeNothing(ride);
+}
 
+/** An accurate fix begins a line, carries one on, or is a jump. */
+function follow(ride: Ride, fix: Fix, rules: RideRules, nowMs: number): RideStep {
   const { rider } = ride;
-  if (!rider || isForgotten(ride, rider, fix))
-    return show(begin(ride, placeRider(rider, fix)), rules, nowMs);
-  if (!isJump(rider.fix, fix))
-    return show(carryOn(ride, moveRider(rider, fix), rules), rules, nowMs);
-  const strays = addStray(ride.strays, fix);
-  const trackAgeMs = ride.isJoined ? rider.fix.epochMs - rider.sinceMs : 0;
-  if (!overrulesTrack(strays, trackAgeMs)) return storeNothing({ ...ride, strays });
+  if (rider && !isForgotten(ride, rider, fix)) {
+    if (!isJump(rider.fix, fix)) {
+      return show(carryOn(ride, moveRider(rider, fix), rules), rules, nowMs);
+    }
+    const strays = addStray(ride.strays, fix);
+    const trackAgeMs = ride.isJoined ? rider.fix.epochMs - rider.sinceMs : 0;
+    if (!overrulesTrack(strays, trackAgeMs)) return storeNothing({ ...ride, strays });
+  }
   return show(begin(ride, placeRider(rider, fix)), rules, nowMs);
 }
 

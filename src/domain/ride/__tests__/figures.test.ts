@@ -177,6 +177,12 @@ test('shows a rider who sets off their speed within 4 s', () => {
   expectNear(last.speed.value, 4, 0.5);
 });
 
+test('keeps up with a rider whose every fix only just passes', () => {
+  const { totals } = play(road([[240, 15]]).map((fix) => ({ ...fix, accuracyM: 30 })));
+  expectNear(totals.distanceM, 1000, 10);
+  expect(totals.movingTimeS).toBe(240);
+});
+
 test('does not believe a run of wild speeds on poor fixes', () => {
   const fixes = road([[60, 20]]).map((fix, second) =>
     second > 30 && second <= 36 ? { ...fix, speedMs: 28, accuracyM: 25 } : fix,

@@ -16,7 +16,7 @@ export const at = (seconds: number) => START_MS + Math.round(seconds * 1000);
 export type Stretch = [seconds: number, kmh: number, toKmh?: number];
 
 /** A perfect receiver on a level road north, from second 0 to the end. `everyS` repeats. */
-export function road(stretches: Stretch[], everyS: number[] = [1]): Fix[] {
+export function road(stretches: Stretch[], everyS: readonly number[] = [1]): Fix[] {
   const endS = stretches.reduce((sum, [seconds]) => sum + seconds, 0);
   const fixes: Fix[] = [];
   for (let s = 0, index = 0; s < endS - 0.001; s += everyS[index++ % everyS.length]!) {
