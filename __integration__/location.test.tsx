@@ -65,6 +65,16 @@ test('location switched off mid-ride is explained, and recording carries on when
   expect(screen.getByLabelText('Distance 0.20 kilometres')).toBeVisible();
 });
 
+test('location that lapsed while the rider was in the quick settings is started again', async () => {
+  const { phone, ride } = await openApp();
+  await tap('Start');
+  await ride({ seconds: 5, kmh: 18 });
+  phone.locationMode = 'off';
+  await setInFront(phone, true);
+  await wait(8000);
+  expect(phone.locationMode).toBe('ride');
+});
+
 test('a refusal to start location is shown, and tried again', async () => {
   const { phone } = await openApp();
   phone.refusesLocation = true;

@@ -32,6 +32,8 @@ export function createLocationControl({ location, device, notices, live }: Needs
   const store = createStore<LocationStatus>(() => ({ access: null, isRefused: false }));
   // Null when unknown: a registration outlives the process, and lapses when access does.
   let runningMode: LocationMode | null = null;
+  // While the rider was away, they may have switched location off and on, which can end it silently.
+  let mayHaveLapsed = false;
 
   function wantedMode(isGranted: boolean): LocationMode {
     if (live.getState().phase !== 'idle') return 'ride';
@@ -40,11 +42,13 @@ export function createLocationControl({ location, device, notices, live }: Needs
 
   async function applyMode(isGranted: boolean): Promise<void> {
     const mode = wantedMode(isGranted);
-    if (mode === 'ride' && !isGranted) runningMode = null;
+    const hasLapsed = !isGranted || (mayHaveLapsed && live.getState().gps !== 'good');
+    if (mode !== 'off' && hasLapsed) runningMode = null;
     // Android starts a foreground service only from the front.
     const canApply = mode === 'off' || (isGranted && device.isInFront());
     if (mode === runningMode || !canApply) return;
     runningMode = null;
+    mayHaveLapsed = false;
     await location.setMode(mode);
     runningMode = mode;
   }
@@ -62,10 +66,7 @@ export function createLocationControl({ location, device, notices, live }: Needs
     });
   }
 
-  // Location may have been switched off and on meanwhile, which silently ends a subscription.
-  device.onFrontChange((isInFront) => {
-    if (isInFront) runningMode = null;
-  });
+  device.onFrontChange(() => void (mayHaveLapsed = true));
 
   return {
     store,
