@@ -18,7 +18,13 @@ const POIS: [name: string, origin: Poi['origin'], spot: Spot][] = [
 
 /** Fills a new install as a rider would have, through the app's own services. */
 export async function addSamples(services: Services): Promise<void> {
-  await recordSampleRides(services);
+  // One transaction for all the rides, since commits are the slow part in a browser.
+  await services.database.write((sql) =>
+    recordSampleRides({
+      ...services,
+      database: { read: (work) => work(sql), write: (work) => work(sql) },
+    }),
+  );
   await followRiverLoop(services);
   for (const [name, origin, spot] of POIS) {
     await services.pois.add({ ...positionOf(spot), name, origin, isTarget: name === TARGET });

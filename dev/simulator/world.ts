@@ -6,8 +6,11 @@ import { createRider, type Rider } from './rider';
 import { scriptOf } from './rides';
 import type { Simulator } from './state';
 
-/** A longer batch would hold fixes that are too old to beep for. */
-const BATCH_S = 4;
+/**
+ * A busy computer catches up in batches. In one of over 4 s, fixes are too old to beep for, which
+ * is a fair price only at the top rate.
+ */
+const LONGEST_BATCH_S = { 1: 4, 10: 4, 60: 30 };
 
 /** A hidden tab's timers may fire once a minute. Time lost beyond that is not made up. */
 const MOST_OWED_S = 90;
@@ -70,7 +73,7 @@ export async function runWorld(
     const realMs = performance.now();
     owedS = Math.min(owedS + ((realMs - countedToMs) * rate) / 1000, MOST_OWED_S);
     countedToMs = realMs;
-    const seconds = Math.min(Math.floor(owedS), BATCH_S);
+    const seconds = Math.min(Math.floor(owedS), LONGEST_BATCH_S[simulator.getState().rate]);
     owedS -= seconds;
     if (seconds > 0) await pass(seconds);
     if (document.hidden && owedS >= 1) continue;

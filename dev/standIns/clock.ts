@@ -3,8 +3,8 @@ import { recall, remember } from '../simulator/memory';
 import type { Simulator } from '../simulator/state';
 
 /**
- * Follows the simulator's time, which moves in step with the fixes: at any rate, and however busy
- * the computer, no fix looks late. `setTo` counts once, so a reload never turns the clock back.
+ * Follows the simulator's time, which moves in step with the fixes, so that a busy computer never
+ * looks like a lost signal. `setTo` counts once, so a reload never turns the clock back.
  */
 export function createSimulatedClock(simulator: Simulator, setTo: string | null): Clock {
   const wantedMs = setTo === null ? Date.now() : Date.parse(setTo);

@@ -18,6 +18,10 @@ export function needSpace(simulator: Simulator): void {
 /** The real database, whose commits fail while the simulated disk is full. */
 export async function openSimulatedDisk(simulator: Simulator): Promise<Sql> {
   const sql = await openSqlite();
+  // Each write to a browser's files is slow. These make fewer, and still survive a killed page.
+  await sql.exec(
+    'PRAGMA locking_mode = EXCLUSIVE; PRAGMA page_size = 32768; PRAGMA synchronous = OFF',
+  );
   return {
     ...sql,
     async exec(script) {

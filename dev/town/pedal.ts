@@ -13,7 +13,7 @@ interface Moment {
   courseDeg: number | null;
 }
 
-const STRIDE_BLOCKS = 0.025;
+const STRIDE_BLOCKS = 0.05;
 const ACCELERATION_MS2 = 0.7;
 const BRAKING_MS2 = 1.1;
 const CORNER_SPEED_MS = 4.6;

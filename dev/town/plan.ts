@@ -52,7 +52,7 @@ export function between(from: Spot, to: Spot, share: number): Spot {
 }
 
 export function blocksApart(from: Spot, to: Spot): number {
-  return Math.hypot(to[0] - from[0], to[1] - from[1]);
+  return Math.sqrt((to[0] - from[0]) ** 2 + (to[1] - from[1]) ** 2);
 }
 
 /** Fills in spots between corners, so that a line follows the bends of the plan. */
