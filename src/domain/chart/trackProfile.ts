@@ -1,7 +1,7 @@
 import { distanceM } from '../geo';
+import { createImportClock } from '../ride/importClock';
 import type { Track, TrackPoint } from '../track';
 import { createPeakSummary, type ChartPoint } from './peakSummary';
-import { createRideTimer } from './rideTimer';
 
 export interface TrackProfile {
   /** Over time. Empty for a track without times. */
@@ -24,14 +24,16 @@ export function createProfileBuilder(
 ): ProfileBuilder {
   const speed = createPeakSummary();
   const elevation = { time: createPeakSummary(), distance: createPeakSummary() };
-  const secondsAt = createRideTimer();
+  // The clock of an import's totals, so that a wrong date cannot stretch the axis past them.
+  const clock = createImportClock();
   const isImported = track.source === 'imported';
   let elevationAlong: TrackProfile['elevationAlong'] = 'time';
   let last: TrackPoint | undefined;
   let alongM = 0;
+  let atS = 0;
   let spanStart: { atS: number; alongM: number; isFirst: boolean } | undefined;
 
-  function deriveSpeed(atS: number, segment: number): void {
+  function deriveSpeed(segment: number): void {
     spanStart ??= { atS, alongM, isFirst: true };
     const spanS = atS - spanStart.atS;
     if (spanS < SPEED_SPAN_S) return;
@@ -45,8 +47,10 @@ export function createProfileBuilder(
   return {
     add(point) {
       const { segment, altM, speedMs, epochMs } = point;
-      if (last?.segment !== segment) spanStart = undefined;
-      else if (isImported) alongM += distanceM(last, point);
+      if (last?.segment !== segment) {
+        spanStart = undefined;
+        clock.restart();
+      } else if (isImported) alongM += distanceM(last, point);
       last = point;
       if (altM !== null && isImported) elevation.distance.add({ x: alongM, y: altM, segment });
 
@@ -55,10 +59,11 @@ export function createProfileBuilder(
         spanStart = undefined;
         return;
       }
-      const x = secondsAt({ epochMs, segment });
-      if (altM !== null) elevation.time.add({ x, y: altM, segment });
-      if (isImported) deriveSpeed(x, segment);
-      else if (speedMs !== null) speed.add({ x, y: speedMs, segment });
+      clock.tick(epochMs);
+      atS = Math.max(atS, clock.elapsedS());
+      if (altM !== null) elevation.time.add({ x: atS, y: altM, segment });
+      if (isImported) deriveSpeed(segment);
+      else if (speedMs !== null) speed.add({ x: atS, y: speedMs, segment });
     },
     finish: () => ({
       speed: speed.points(),

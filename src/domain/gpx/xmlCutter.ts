@@ -1,5 +1,5 @@
 /** A stretch of a document, with the elements around it opened and closed to make it whole. */
-export interface XmlPiece {
+interface XmlPiece {
   xml: string;
   /** How many of its leading start tags belong to earlier pieces. */
   reopenedDepth: number;

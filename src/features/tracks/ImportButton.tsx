@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { useServices } from '../../hooks/useServices';
 
@@ -11,6 +12,9 @@ export function ImportButton(): ReactNode {
       icon="download-outline"
       isBusy={picking.isPending}
       onPress={() => picking.mutate()}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create((theme) => ({ button: { minHeight: theme.size.target } }));

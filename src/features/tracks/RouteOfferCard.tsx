@@ -16,7 +16,7 @@ export function RouteOfferCard(): ReactNode {
     <Card style={styles.card}>
       <View accessible role="alert">
         <ThemedText size="heading" medium>
-          Change route during the ride?
+          Change your route?
         </ThemedText>
         <ThemedText size="label" color="quiet" numberOfLines={2}>
           The red line would become “{offered.name}”.

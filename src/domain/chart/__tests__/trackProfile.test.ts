@@ -58,3 +58,8 @@ it('treats a route whose points all bear one time as untimed', () => {
     elevationAlong: 'distance',
   });
 });
+
+it('does not let a wrong date stretch the time axis', () => {
+  const points = [pointAt(0, 0), pointAt(50, 10), pointAt(100, 1e8), pointAt(150, 1e8 + 10)];
+  expect(profileOf(points).elevationAt).toEqual([0, 10, 10, 20]);
+});
