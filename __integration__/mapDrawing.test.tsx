@@ -4,11 +4,12 @@ import { storeRoute } from '../dev/rig/storeRoute';
 import { createTestRider, HOME } from '../dev/rig/testRider';
 import { PlainSurface } from '../src/components/map/PlainSurface';
 import { displace } from '../src/domain/geo';
+import { project } from '../src/domain/map/camera';
 import type { Services } from '../src/services/services';
 import { THEMES } from '../src/theme/tokens';
 import { cameraOf, drag, land, longPress } from './support/mapGestures';
 import { chooseFromMenu, openMap } from './support/mapPane';
-import { layOut, settle, showPane, tap, wait } from './support/openApp';
+import { layOut, openApp, settle, showPane, tap, wait } from './support/openApp';
 
 const { colors } = THEMES.day;
 
@@ -98,6 +99,16 @@ test('a followed route is red with marks, and "Show whole ride" fits it with the
     marks: [],
     pins: [],
   });
+});
+
+test('a fit made before the pane was ever laid out is made again for a small screen', async () => {
+  const { services } = await openApp();
+  await followRouteEast(services);
+  await act(async () => services.map.showWholeRide());
+  await showPane('Map');
+  await layOut(240, 300);
+  await land();
+  expect(project(cameraOf(), HOME).x).toBeGreaterThan(-100);
 });
 
 test('neither a fix nor coming back to the pane rebuilds the route, the old trail or the pins', async () => {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { ThemedText } from '../ui/ThemedText';
 
 /** Fixed, because Google's map turns the name into a picture of this size. */
-export const NAME_BOX = { width: 120, height: 26 };
+export const NAME_BOX = { width: 140, height: 26 };
 
 /** The name that hangs beneath a pin. */
 export const PinName = memo(function PinName({ name }: { name: string }): ReactNode {

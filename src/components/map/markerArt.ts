@@ -20,7 +20,8 @@ interface MarkerArt {
 }
 
 // Each has a white rim, so one set of colours serves by day and by night.
-const { accentFill, navy, navyWarning, onFill, outline, rising, route } = THEMES.day.colors;
+const { accentFill, accentRing, navy, navyWarning, onFill, outline, rising, route } =
+  THEMES.day.colors;
 
 function disc(radius: number, y = 0): string {
   const arc = `a${radius} ${radius} 0 1 0`;
@@ -55,7 +56,9 @@ function drop(radius: number, fill: string, emblem: (y: number) => Shape[]): Mar
   };
 }
 
-const CHEVRON = 'M-4 2L0 -2L4 2';
+const CHEVRON = 'M-2.5 1.5L0 -1.5L2.5 1.5';
+const DOT = rimmed(disc(10.5), accentFill, 3);
+const GLOW = { d: disc(23), fill: `${accentRing}26` };
 const FLAG = 'M0 0V-25H16V-13H0';
 const CHEQUERS = ['0 -25', '8 -25', '4 -21', '12 -21', '0 -17', '8 -17'].map(
   (corner) => `M${corner}h4v4h-4Z`,
@@ -84,14 +87,10 @@ export const MARKER_ART: Record<MarkerName, MarkerArt> = {
       stroked(FLAG, navy, 1.5),
     ],
   },
-  direction: centred(16, stroked(CHEVRON, route, 6), stroked(CHEVRON, onFill, 2.25)),
-  rider: centred(44, rimmed(disc(9.5), accentFill, 3)),
-  riderHeading: centred(
-    44,
-    rimmed('M0 -20L8.5 -7H-8.5Z', accentFill, 1.5),
-    rimmed(disc(9.5), accentFill, 3),
-  ),
-  riderStale: centred(44, rimmed(disc(9.5), outline, 3)),
+  direction: centred(12, stroked(CHEVRON, route, 4), stroked(CHEVRON, onFill, 1.75)),
+  rider: centred(48, GLOW, DOT),
+  riderHeading: centred(48, GLOW, rimmed('M0 -22L9 -8H-9Z', accentFill, 1.5), DOT),
+  riderStale: centred(48, { ...DOT, fill: outline }),
 };
 
 export function viewBoxOf({ width, height, top }: MarkerArt): string {
@@ -111,5 +110,5 @@ export function riderLook({ isStale, headingDeg }: RiderPosition): {
     };
   }
   const marker = headingDeg === null ? 'rider' : 'riderHeading';
-  return { marker, label: 'Your position', accuracyFill: `${THEMES.day.colors.accentRing}33` };
+  return { marker, label: 'Your position', accuracyFill: `${accentRing}33` };
 }

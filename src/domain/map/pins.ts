@@ -30,7 +30,7 @@ export const MAX_COMMON_PINS = 48;
 const SMALLEST_CELL_DP = 16;
 
 /** The room that a name needs around its pin. */
-const NAME_ROOM = { xDp: 96, yDp: 52 };
+const NAME_ROOM = { xDp: 110, yDp: 52 };
 
 export function poiPins(pois: readonly Poi[]): Pin[] {
   return pois.map(({ id, name, lat, lon, isTarget }) => ({

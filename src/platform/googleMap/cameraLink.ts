@@ -91,7 +91,8 @@ export function createCameraLink(first: Camera, listener?: MapListener): CameraL
       // It was on its way when the finger came down. The release brings a fresh one.
       if (hold) return;
       const { center, heading, zoom } = toGoogleCamera(camera);
-      if (zoom !== restingZoom) restingZoom = null;
+      if (motion === 'jump') restingZoom = camera.zoom;
+      else if (zoom !== restingZoom) restingZoom = null;
       const changes = { center, heading, ...(restingZoom === null && { zoom }) };
       if (motion === 'jump') view?.setCamera({ ...changes, zoom });
       else view?.animateCamera(changes, { duration: MOTION_MS[motion] });

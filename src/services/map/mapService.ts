@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { Bounds, LatLon } from '../../domain/geo';
+import { distanceM, type Bounds, type LatLon } from '../../domain/geo';
 import { fitCamera, STREET_ZOOM, type Camera } from '../../domain/map/camera';
 import { boxOfSketches } from '../../domain/map/sketch';
 import { boxOfBounds, type Box } from '../../domain/map/world';
@@ -24,22 +24,39 @@ export interface MapService extends MapCamera {
 export function createMapService(core: Core, route: RouteService): MapService {
   const camera = createMapCamera(core);
   const sketches = createSketches(core.recorder, route.followed);
+  let shown: { aim(): Camera; at: Camera } | null = null;
 
   function fitted(box: Box): Camera {
     const { width, height } = camera.view.getState().size;
     return fitCamera(box, { width: width - 2 * CONTROLS_DP, height: height - 2 * CONTROLS_DP });
   }
 
+  function show(aim: () => Camera): void {
+    shown = { aim, at: aim() };
+    camera.steer({ kind: 'show', camera: shown.at });
+  }
+
   return {
     ...camera,
     sketches,
+    resize(size) {
+      camera.resize(size);
+      // A fit can come before the pane's first layout, or before the card that takes its room.
+      const { isOn, move } = camera.view.getState().tracking;
+      if (!shown || isOn) return;
+      const isUntouched =
+        move.camera.zoom === shown.at.zoom && distanceM(move.camera, shown.at) === 0;
+      if (isUntouched && shown.aim().zoom < shown.at.zoom) show(shown.aim);
+    },
     showPlace({ lat, lon }, bounds) {
-      const zoom = bounds ? fitted(boxOfBounds(bounds)).zoom : STREET_ZOOM;
-      camera.steer({ kind: 'show', camera: { lat, lon, zoom, headingDeg: 0 } });
+      show(() => {
+        const zoom = bounds ? fitted(boxOfBounds(bounds)).zoom : STREET_ZOOM;
+        return { lat, lon, zoom, headingDeg: 0 };
+      });
     },
     showWholeRide() {
       const box = boxOfSketches(Object.values(sketches.getState()));
-      if (box) camera.steer({ kind: 'show', camera: fitted(box) });
+      if (box) show(() => fitted(box));
       else core.notices.tell('Nothing to show yet', 'Start a ride, or follow a route from Tracks.');
     },
     viewCentre() {

@@ -43,9 +43,11 @@ export function createHand(stage: Stage, listener: MapListener, mayCoast: boolea
     })
     .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
       touch.hasPinched ||= numberOfPointers > 1;
-      // The event's own translation leaves out the slop.
-      if (!touch.hasPinched) touch.dragDp = Math.hypot(x - touch.start.x, y - touch.start.y);
-      stage.moveByHand((camera) => dragged(camera, { x: changeX, y: changeY }));
+      const travel = { x: x - touch.start.x, y: y - touch.start.y };
+      // The first change leaves out all that came before the drag was recognised.
+      const isFirst = !touch.hasPinched && touch.dragDp === 0;
+      if (!touch.hasPinched) touch.dragDp = Math.max(touch.dragDp, Math.hypot(travel.x, travel.y));
+      stage.moveByHand((camera) => dragged(camera, isFirst ? travel : { x: changeX, y: changeY }));
     })
     .onFinalize(({ velocityX, velocityY }, hasDragged) => {
       if (!touch.isDown) return;
