@@ -181,6 +181,13 @@ describe('asking the server', () => {
     expect(rowsOf('Food in this area')[0]).toMatch('800 metres');
   });
 
+  test('a typed kind of place is looked for nearby, but a name that holds one is not', async () => {
+    const { submit, requests } = await openSearch();
+    await submit('Bike shop near me');
+    await submit('Water Lane');
+    expect(requests.map(({ kind }) => kind)).toEqual(['bike-shop', undefined]);
+  });
+
   test('with no position, words are still searched for, and a nearby search says why not', async () => {
     const { submit, requests } = await openSearch({ hasFix: false });
     await submit('mill', [CAFE]);

@@ -1,13 +1,23 @@
 import { formatCoordinates, readPosition } from '../coordinates';
-import type { Place } from './place';
+import { wordsOf } from './folding';
+import type { NearbyKind, Place } from './place';
 
 /** Longer than any address, and within what the server accepts. */
 const MAX_LETTERS = 250;
 const MAX_WORDS = 40;
 
+/** Sent as words, these would find places of that name anywhere in the world. */
+const NEARBY_PHRASES: [RegExp, NearbyKind][] = [
+  [/^(drinking )?water$/, 'water'],
+  [/^(cafes?|coffee( shops?)?)$/, 'cafe'],
+  [/^(bike|bicycle|cycle) (shops?|repairs?)$/, 'bike-shop'],
+  [/^food$/, 'food'],
+  [/^(toilets?|wc|restrooms?)$/, 'toilets'],
+];
+
 /** What the text in the search bar is. Only 'words' ever leave the phone. */
 export type Query =
-  | { kind: 'words'; words: string }
+  | { kind: 'words'; words: string; nearby?: NearbyKind }
   | { kind: 'position'; place: Place }
   | { kind: 'blank' | 'too-long' | 'link-without-position' };
 
@@ -20,6 +30,11 @@ export function readQuery(text: string): Query {
     return { kind: 'position', place: { ...at, name: formatCoordinates(at), kind: 'position' } };
   }
   if (reading.kind === 'link-without-position') return { kind: reading.kind };
-  const isTooLong = words.length > MAX_LETTERS || words.split(/\s+/).length > MAX_WORDS;
-  return isTooLong ? { kind: 'too-long' } : { kind: 'words', words };
+  if (words.length > MAX_LETTERS || words.split(/\s+/).length > MAX_WORDS)
+    return { kind: 'too-long' };
+  const phrase = wordsOf(words)
+    .join(' ')
+    .replace(/ near( me|by)$/, '');
+  const nearby = NEARBY_PHRASES.find(([phrases]) => phrases.test(phrase))?.[1];
+  return { kind: 'words', words, nearby };
 }

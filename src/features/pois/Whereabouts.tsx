@@ -13,7 +13,7 @@ export function Whereabouts({ at, note }: { at: LatLon; note?: string }): ReactN
   return (
     <View style={styles.lines}>
       {way && (
-        <View accessible role="img" aria-label={way.spoken} style={styles.way}>
+        <View accessible role="group" aria-label={way.spoken} style={styles.way}>
           <Pointer bearingDeg={way.bearingDeg} size={18} color="accent" />
           <ThemedText medium style={styles.figures}>
             {way.distance} · {way.direction}

@@ -32,12 +32,12 @@ export function listingOf({ text, lookup, findPois, findRecent }: Facts): Listin
   const answer = answerOf(query, lookup);
   const places = answer.kind === 'places' ? answer.places : [];
   const listsOwn = query.kind === 'words' || answer.kind === 'none';
+  const hasServerRows = answer.kind === 'loading' || answer.kind === 'places';
 
-  const poiRows = query.kind === 'blank' || places.length > 0 ? FEWER_ROWS : ROWS;
+  const poiRows = query.kind === 'blank' || hasServerRows ? FEWER_ROWS : ROWS;
   const pois = listsOwn ? findPois(text, poiRows) : [];
-  const listed = [...pois, ...places];
-  const recent = (listsOwn ? findRecent(text, ROWS) : []).filter(
-    (pick) => !listed.some((other) => isSamePlace(pick, other)),
+  const recent = (listsOwn && !hasServerRows ? findRecent(text, ROWS) : []).filter(
+    (pick) => !pois.some((poi) => isSamePlace(pick, poi)),
   );
   return {
     pois,
