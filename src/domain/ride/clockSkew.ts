@@ -2,7 +2,7 @@
 export const CLOCK_TOLERANCE_MS = 10_000;
 
 /** Any more, and fixes a second apart would go stale before the next one came. */
-const HARMLESS_LAG_MS = 4000;
+const HARMLESS_LAG_MS = 3500;
 
 /** A late batch arrives all at once; only a wrong clock stays off by the same amount this long. */
 const PROOF_MS = 3000;

@@ -7,8 +7,8 @@ import { derivedSpeedMs, reportedSpeedMs, secondsBetween } from './speedReading'
 import { creditOf, REST_SPEED_MS, standAt, watchForStart, type Standstill } from './standstill';
 import type { Fix } from './types';
 
-/** A reading older than this backs no figure. */
-export const FRESH_MS = 5000;
+/** An older reading backs no figure. The screen looks twice a second, so dashes come within 5 s. */
+export const FRESH_MS = 4500;
 
 /** Receivers solve once a second. Fixes in between repeat or extrapolate, so they give no speed. */
 const SHORTEST_READING_S = 0.75;

@@ -1,13 +1,7 @@
+import { inTimeZone } from '../../../../dev/rig/timeZone';
 import { burnsOf } from '../calories';
 import { createRide, startRide } from '../ride';
 import { later, play, road, RULES, START_MS } from './riding';
-
-/** Jest cannot change the process's zone, so the offset that the code asks for is stood in for. */
-function inZone(minutesEastAt: (epochMs: number) => number) {
-  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockImplementation(function (this: Date) {
-    return -minutesEastAt(this.getTime());
-  });
-}
 
 function rideAt20(startIso: string, seconds: number) {
   const startMs = Date.parse(startIso);
@@ -18,8 +12,6 @@ function rideAt20(startIso: string, seconds: number) {
     kcalByHour[hourStart] = (kcalByHour[hourStart] ?? 0) + kcal;
   return { kcalByHour, totals };
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 test.each([
   [70, 294],
@@ -45,36 +37,36 @@ test.each([
   expect(burn?.kcal).toBeCloseTo(met * 3.5);
 });
 
-test('ten past midnight on New Year in Paris belongs to the first hour of January', () => {
-  inZone(() => 60);
-  expect(Object.keys(rideAt20('2024-12-31T23:10Z', 600).kcalByHour)).toEqual([
-    '2024-12-31T23:00:00.000Z',
-  ]);
-});
+test('ten past midnight on New Year in Paris belongs to the first hour of January', () =>
+  inTimeZone('Europe/Paris', () => {
+    expect(Object.keys(rideAt20('2024-12-31T23:10Z', 600).kcalByHour)).toEqual([
+      '2024-12-31T23:00:00.000Z',
+    ]);
+  }));
 
-test('the hour that repeats when summer time ends in Berlin makes two records', () => {
-  inZone((epochMs) => (epochMs < Date.parse('2026-10-25T01:00Z') ? 120 : 60));
-  const { kcalByHour, totals } = rideAt20('2026-10-25T00:30Z', 3600);
-  expect(totals.elapsedTimeS).toBe(3600);
-  expect(kcalByHour).toEqual({
-    '2026-10-25T00:00:00.000Z': expect.closeTo(294),
-    '2026-10-25T01:00:00.000Z': expect.closeTo(294),
-  });
-});
+test('the hour that repeats when summer time ends in Berlin makes two records', () =>
+  inTimeZone('Europe/Berlin', () => {
+    const { kcalByHour, totals } = rideAt20('2026-10-25T00:30Z', 3600);
+    expect(totals.elapsedTimeS).toBe(3600);
+    expect(kcalByHour).toEqual({
+      '2026-10-25T00:00:00.000Z': expect.closeTo(294),
+      '2026-10-25T01:00:00.000Z': expect.closeTo(294),
+    });
+  }));
 
-test('hours in Kathmandu begin at a quarter past in UTC', () => {
-  inZone(() => 345);
-  expect(rideAt20('2027-03-01T06:10Z', 900).kcalByHour).toEqual({
-    '2027-03-01T05:15:00.000Z': expect.closeTo(49),
-    '2027-03-01T06:15:00.000Z': expect.closeTo(98),
-  });
-});
+test('hours in Kathmandu begin at a quarter past in UTC', () =>
+  inTimeZone('Asia/Kathmandu', () => {
+    expect(rideAt20('2027-03-01T06:10Z', 900).kcalByHour).toEqual({
+      '2027-03-01T05:15:00.000Z': expect.closeTo(49),
+      '2027-03-01T06:15:00.000Z': expect.closeTo(98),
+    });
+  }));
 
-test('the half-hour shift on Lord Howe Island begins an hour', () => {
-  inZone((epochMs) => (epochMs < Date.parse('2026-10-03T15:30Z') ? 630 : 660));
-  expect(rideAt20('2026-10-03T15:20Z', 3000).kcalByHour).toEqual({
-    '2026-10-03T14:30:00.000Z': expect.closeTo(98),
-    '2026-10-03T15:30:00.000Z': expect.closeTo(294),
-    '2026-10-03T16:00:00.000Z': expect.closeTo(98),
-  });
-});
+test('the half-hour shift on Lord Howe Island begins an hour', () =>
+  inTimeZone('Australia/Lord_Howe', () => {
+    expect(rideAt20('2026-10-03T15:20Z', 3000).kcalByHour).toEqual({
+      '2026-10-03T14:30:00.000Z': expect.closeTo(98),
+      '2026-10-03T15:30:00.000Z': expect.closeTo(294),
+      '2026-10-03T16:00:00.000Z': expect.closeTo(98),
+    });
+  }));

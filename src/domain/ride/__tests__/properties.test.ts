@@ -152,7 +152,7 @@ test.each<[Measure, number]>([
   fc.assert(follows, RUNS);
 });
 
-test.each(MEASURES)('a %s beep marks a turn up or down, and at most one in 5 s', (measure) => {
+test.each(MEASURES)('each %s beep marks a turn up or down, and at most one in 5 s', (measure) => {
   let heard = 0;
   const limits = fc.property(rides, ({ fixes, rules }) => {
     let lastMs = -Infinity;
