@@ -39,8 +39,8 @@ export function createProfileBuilder(
     if (spanS < SPEED_SPAN_S) return;
     // A jump in position must not tower over the maximum that the summary shows.
     const y = Math.min((alongM - spanStart.alongM) / spanS, track.maxSpeedMs);
-    if (spanStart.isFirst) speed.add({ x: spanStart.atS, y, segment });
-    speed.add({ x: atS, y, segment });
+    if (spanStart.isFirst) speed.add(plotted(spanStart.atS, y, segment));
+    speed.add(plotted(atS, y, segment));
     spanStart = { atS, alongM, isFirst: false };
   }
 
@@ -52,7 +52,7 @@ export function createProfileBuilder(
         clock.restart();
       } else if (isImported) alongM += distanceM(last, point);
       last = point;
-      if (altM !== null && isImported) elevation.distance.add({ x: alongM, y: altM, segment });
+      if (altM !== null && isImported) elevation.distance.add(plotted(alongM, altM, segment));
 
       if (epochMs === null || (isImported && track.elapsedTimeS === 0)) {
         elevationAlong = 'distance';
@@ -61,9 +61,9 @@ export function createProfileBuilder(
       }
       clock.tick(epochMs);
       atS = Math.max(atS, clock.elapsedS());
-      if (altM !== null) elevation.time.add({ x: atS, y: altM, segment });
+      if (altM !== null) elevation.time.add(plotted(atS, altM, segment));
       if (isImported) deriveSpeed(segment);
-      else if (speedMs !== null) speed.add({ x: atS, y: speedMs, segment });
+      else if (speedMs !== null) speed.add(plotted(atS, speedMs, segment));
     },
     finish: () => ({
       speed: speed.points(),
@@ -71,4 +71,9 @@ export function createProfileBuilder(
       elevationAlong,
     }),
   };
+}
+
+/** A segment begins where the last one ended, so each moves on by a hair to keep them in order. */
+function plotted(x: number, y: number, segment: number): ChartPoint {
+  return { x: x + segment * 1e-6, y, segment };
 }
