@@ -44,10 +44,10 @@ test('60 m off the line for 10 s gives one alert, which clears on return', async
   const { phone, ride, sidestep } = await openOnRoute();
   sidestep(60);
   await ride({ seconds: 10, kmh: 18 });
-  expect(screen.getByText('Off route · 60 m away')).toBeVisible();
+  expect(screen.getByText('Off route by 60 m')).toBeVisible();
   await showPane('Map');
   await ride({ seconds: 60, kmh: 18 });
-  expect(screen.getByText('Off route · 60 m away')).toBeVisible();
+  expect(screen.getByText('Off route by 60 m')).toBeVisible();
   await ride({ seconds: 12, kmh: 18, headingDeg: 270 });
   expect(screen.queryByText(/Off route/)).toBeNull();
   expect(phone.vibrations).toBe(1);

@@ -1,3 +1,4 @@
+import { FRESH_MS } from '../ride/rider';
 import type { RidePhase, RiderPosition } from '../ride/types';
 import type { RouteLine } from './routeLine';
 import { locate, whereaboutsAt, type Whereabouts } from './whereabouts';
@@ -35,7 +36,7 @@ const OFF_ROUTE_M = 40;
 const ON_ROUTE_M = 30;
 
 /** Longer than one fix stays fresh, so that a stray one cannot raise the alert alone. */
-const OFF_ROUTE_MS = 6000;
+const OFF_ROUTE_MS = FRESH_MS + 1000;
 
 /** More than crossing the route takes. Also how near an end of the line counts as being there. */
 const JOIN_M = 100;

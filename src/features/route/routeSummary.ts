@@ -9,7 +9,7 @@ export interface RouteSummary {
   left: string;
   /** On its own: "6.1 km left on route" or "Route finished". */
   leftOnRoute: string;
-  /** "Off route · 80 m away", while the notice is up. */
+  /** "Off route by 80 m", while the notice is up. */
   offRoute: string | null;
   spoken: string;
 }
@@ -53,7 +53,7 @@ export function summariseRoute(name: string, progress: RouteProgress, units: Uni
     ? { ...onRoute, left: `${withUnit(away)} away`, spoken }
     : {
         ...onRoute,
-        offRoute: `Off route · ${withUnit(away)} away`,
+        offRoute: `Off route by ${away.value}\u00a0${away.unit}`,
         spoken: `Off route. ${spoken}`,
       };
 }

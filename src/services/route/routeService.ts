@@ -51,7 +51,9 @@ export function createRouteService(core: Core): RouteService {
     }
 
     const line = createRouteLine();
-    await forEachPointPage(database, track, (page) => extendRouteLine(line, page));
+    await forEachPointPage(database, track, (page) => {
+      if (!isOvertaken()) extendRouteLine(line, page);
+    });
     const waypoints = await database.read((sql) => selectWaypoints(sql, trackId));
     if (isOvertaken()) return;
     guide.follow(line, riddenM);

@@ -14,7 +14,7 @@ test.each([
 
 test('the notice says how far the route is', () => {
   expect(summariseRoute('River loop', { ...ON_ROUTE, offRouteM: 83 }, 'metric')).toMatchObject({
-    offRoute: 'Off route · 80 m away',
+    offRoute: 'Off route by 80\u00a0m',
     spoken: 'Off route. River loop, 80 metres away',
   });
 });
