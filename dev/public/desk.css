@@ -41,7 +41,7 @@ body {
   height: 100%;
   border: 0;
   border-radius: 46px;
-  background: #f5f7fb;
+  background: #172033;
 }
 
 #panel {

@@ -16,9 +16,13 @@ body {
 }
 
 .starting {
-  margin: auto;
+  display: grid;
+  flex: 1;
+  place-items: center;
+  margin: 0;
   padding: 48px;
-  color: #566175;
+  background: #172033;
+  color: #c7d6fe;
   font:
     16px/1.5 system-ui,
     sans-serif;

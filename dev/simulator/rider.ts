@@ -2,7 +2,7 @@ import type { Fix } from '../../src/domain/ride/types';
 import type { Script } from './rides';
 
 /** What the receiver reports, or a button that the rider of a recording pressed. */
-export type RiderEvent = Fix | 'pause' | 'resume';
+type RiderEvent = Fix | 'pause' | 'resume';
 
 export interface Rider {
   /** Rides on for the second that ends at `nowMs`. */

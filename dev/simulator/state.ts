@@ -3,7 +3,7 @@ import type { LocationMode } from '../../src/services/ports/location';
 import { recall, remember } from './memory';
 import { readOptions, type Options } from './options';
 
-export interface SimulatorState extends Options {
+interface SimulatorState extends Options {
   /** What the phone's system shows over the app. */
   systemScreen: 'prompt' | 'settings' | null;
   locationMode: LocationMode;

@@ -9,6 +9,8 @@ import { Panel } from './Panel';
 import { TestReadout } from './RiderStatus';
 import { SystemBars, SystemScreens } from './SystemScreens';
 
+const ICON = Asset.fromModule(require('../../../assets/favicon.png'));
+
 const FONT_FACES = Object.entries({
   400: FONT_FILES.Inter_400Regular,
   500: FONT_FILES.Inter_500Medium,
@@ -70,12 +72,13 @@ function TuckedPanel({ simulator }: { simulator: Simulator }): ReactElement {
   );
 }
 
-/** Hands the app's typeface and current colours to the style sheets in dev/public. */
+/** Hands the app's icon, typeface and current colours to the pages in dev/public. */
 function Themed({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useUnistyles().theme;
   const variables = Object.entries(colors).map(([name, color]) => [`--${name}`, color]);
   return (
     <div className="simulator" style={Object.fromEntries(variables)}>
+      <link rel="icon" href={ICON.uri} />
       <style>{FONT_FACES}</style>
       {children}
     </div>

@@ -8,7 +8,7 @@ import type { Palette } from './palette';
 import { buildScenery } from './scenery';
 import { metresApart } from './shapes';
 
-export interface TownView {
+interface TownView {
   centre: Ground;
   metresPerPx: number;
   headingDeg: number;
