@@ -52,6 +52,7 @@ const DESTINATIONS = [
   typedInto(
     /^(?:https?:\/\/)?[^/]*\/maps\/dir\/(?:[^/@]*\/)*([^/@?]+)(?:\/@|\/data=|\/?(?:\?|$))/g,
   ),
+  lonThenLat('^.*!1d%!2d%'),
   latThenLon('[?&]route=[^&#]*;%,%'),
 ];
 
@@ -94,7 +95,10 @@ export function splitOffLink(text: string): { link: string | undefined; rest: st
 
 /** Reads only what the link itself holds: a short link is never followed. */
 export function readLink(escaped: string): LatLon | null {
-  const link = escaped.replace(/(?:%[\da-f]{2})+/gi, unescaped).toLowerCase();
+  const link = escaped
+    .replace(/(?:%[\da-f]{2})+/gi, unescaped)
+    .replace(/&amp;/g, '&')
+    .toLowerCase();
   if (link.startsWith('geo:')) return readGeoUri(link);
   const site = SITE.exec(link)?.[1] ?? '';
   const readers = SITES.find(([name]) => name.test(site))?.[1] ?? LABELLED;

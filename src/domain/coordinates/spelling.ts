@@ -32,6 +32,9 @@ const WORDS: Rewrite[] = [
   [/秒/g, '"'],
 ];
 
+/** Any words, unless they could bear on the order or the signs: "x, y", "point", "southern". */
+const CAPTION = "(?:(?!(?<![a-z'])[xysw]\\b|point\\b|south|west)[^\\dφλ:()]){3,}";
+
 /** What surrounds a position in a message, a table or a piece of code. */
 const WRAPPING: Rewrite[] = [
   // GeoJSON and WKT put the longitude first.
@@ -39,10 +42,16 @@ const WRAPPING: Rewrite[] = [
   [/^(?:srid=4326;)?point ?\( ?([-\d.]+) ([-\d.]+) ?\)$/, 'λ$1 φ$2'],
   [/["']?([φλ])["']? ?[:=]? ?(?:["']([-+\d.,]+)["'])?/g, '$1$2'],
   [/^<(?:wpt|trkpt|rtept|node) /, ''],
-  [/^(?:(?:my|gps|co-?ordinates?|coords?|position|location|loc|wgs ?84)[ :=]+)+/, ''],
-  // Any caption, unless it is "x, y", whose order nobody agrees on.
-  [/^(?!.*\b[xy]\b)[^\dφλ:]{3,}: ?(?=.*(?:°|\d[.,]\d{3}))/, ''],
-  [/^(@.*),[\d.]+[zm]$/, '$1'],
+  [
+    /^(?:(?:my|gps|co-?ordinates?|coords?|position|location|loc|(?:dropped )?pin|wgs ?84)[ :=]+)+/,
+    '',
+  ],
+  [new RegExp(`^${CAPTION}(?:: ?| \\()(?=.*(?:°|\\d[.,]\\d{3}))`), ''],
+  [new RegExp(`^(.*(?:°|\\d[.,]\\d{3}).*?) ?\\(${CAPTION}\\)$`), '$1'],
+  // A datum, a height or a zoom level.
+  [/[ ,(]+wgs[ -]?84\)?$/, ''],
+  [/[ ,;]+(?:alt(?:itude)?|ele(?:vation)?)[ :=]+[-\d.]+ ?(?:m|ft)?$/, ''],
+  [/(?<=\.\d+|[nsew]), ?[\d.]+ ?(?:z|m|ft)$/, ''],
   [/^"([^"]*)"([,; ]+)"([^"]*)"$/, '$1$2$3'],
   [/^(["'])(.*)\1$/, '$2'],
   [/^(?:[ ([{<@]|📍)+|[ )\]}>/.,;!]+$/g, ''],
@@ -53,6 +62,10 @@ const WRAPPING: Rewrite[] = [
 const NOTATIONS: Rewrite[] = [
   // 48°51'.504
   [/(\d)([°'"])(\.\d+)/g, '$1$3$2'],
+  // -.1246
+  [/(?<=^|[,;+-] ?|\.\d+ )\.(?=\d)/g, '0.'],
+  // Wikipedia copies one position three times over.
+  [/^(.+[ew]) \/ [\d.]+°[ns] [\d.]+°[ew](?: \/ [-\d.]+; [-\d.]+)?$/, '$1'],
   // ISO 6709: +48.8584+002.2945
   [/^([+-]\d\d\.\d+)([+-]\d{3}\.\d+)(?:[+-][\d.]+)?$/, '$1, $2'],
   // NMEA: 4851.504,N,00217.670,E

@@ -8,8 +8,6 @@ import { PoiList } from './PoiList';
 import { titleOf, type PoiStep } from './poiStep';
 import { usePoi } from './usePois';
 
-export type { PoiStep };
-
 interface Props {
   step: PoiStep | null;
   /** Null closes the sheet. */

@@ -4,14 +4,17 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Chip } from '../../components/ui/Chip';
 import { Icon } from '../../components/ui/Icon';
 import { ThemedText } from '../../components/ui/ThemedText';
-import { useIsSearching } from '../search/useSearch';
+import { useHasPick, useIsSearching } from '../search/useSearch';
 import { Pointer } from './Pointer';
+import { useIsCramped } from './useIsCramped';
 import { useTargetSummary } from './useTargetSummary';
 
 export function TargetChip({ onPress }: { onPress(poiId: string): void }): ReactNode {
   const target = useTargetSummary();
   const isSearching = useIsSearching();
-  if (!target || isSearching) return null;
+  const hasPick = useHasPick();
+  const wouldCoverPick = useIsCramped() && hasPick;
+  if (!target || isSearching || wouldCoverPick) return null;
   const { id, name, distance, direction, bearingDeg, spoken } = target;
   return (
     <Chip fill="navy" aria-label={spoken} onPress={() => onPress(id)}>

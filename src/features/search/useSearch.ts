@@ -8,3 +8,7 @@ export function useIsSearching(): boolean {
 export function useSearchText(): string {
   return useStoreInView(useServices().search.store, ({ text }) => text);
 }
+
+export function useHasPick(): boolean {
+  return useStoreInView(useServices().search.picked, ({ place, poiId }) => !!(place ?? poiId));
+}

@@ -6,7 +6,7 @@ import { explain, Failure, type Wording } from '../../lib/failures';
 import type { Core } from '../core';
 import type { MapService } from '../map/mapService';
 
-export interface Asked {
+interface Asked {
   words: string;
   nearby?: NearbyKind;
 }
