@@ -38,6 +38,12 @@ test('the dot shows heading and accuracy, and greys when fixes cease', async () 
   expect(screen.getByRole('img', { name: 'Your last known position' })).toBeOnTheScreen();
 });
 
+test('with location denied the map says so, and leads to the remedy', async () => {
+  await openMap({ conditions: { access: 'denied' } });
+  await tap('Location needed');
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
 test('the trail is green, breaks at a pause, takes the line width, and is cleared by a new ride', async () => {
   const { ride, services } = await openMap();
   const leg = { seconds: 15, kmh: 20 };

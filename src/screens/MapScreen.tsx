@@ -6,6 +6,7 @@ import { FigureStrip } from '../features/map/FigureStrip';
 import { LiveMap } from '../features/map/LiveMap';
 import { MapLayout } from '../features/map/MapLayout';
 import { MapMenu } from '../features/map/MapMenu';
+import { NoPositionChip } from '../features/map/NoPositionChip';
 import { PoiSheet } from '../features/pois/PoiSheet';
 import type { PoiStep } from '../features/pois/poiStep';
 import { TargetChip } from '../features/pois/TargetChip';
@@ -41,7 +42,12 @@ export function MapScreen(): ReactNode {
         searchBar={<SearchBar />}
         menuButton={<RoundButton icon="ellipsis-horizontal" label="Map menu" onPress={openMenu} />}
         targetChip={<TargetChip onPress={openPoi} />}
-        routeChip={<RouteChip />}
+        lowerChips={
+          <>
+            <NoPositionChip />
+            <RouteChip />
+          </>
+        }
         cards={
           <>
             <PickedPlaceCard />

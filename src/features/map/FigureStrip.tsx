@@ -79,7 +79,7 @@ const Reading = memo(function Reading(props: ReadingProps): ReactNode {
       style={!!heading && styles.headed(minWidth)}
     >
       {!!heading && <Overline allowFontScaling={false}>{heading}</Overline>}
-      <View style={styles.figure}>
+      <View style={styles.figure(arrowSize)}>
         <Figure value={value} unit={heading ? '' : unit} pt={pt} />
         {shape && <TrendArrow shape={shape} size={arrowSize} />}
       </View>
@@ -92,5 +92,10 @@ const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
   stack: { gap: theme.space.xs },
   headed: (minWidth: number) => ({ minWidth, alignItems: 'center' }),
-  figure: { flexDirection: 'row', alignItems: 'center', gap: ARROW_GAP },
+  figure: (minHeight: number) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: ARROW_GAP,
+    minHeight,
+  }),
 }));

@@ -18,8 +18,8 @@ const CONTROL_ROW = size.target + space.sm;
 /** The target's chip, and four buttons beneath it. */
 const HEIGHT_FOR_COLUMN = 5 * CONTROL_ROW + space.md;
 
-/** With less, the route's chip would lie on the very place that the map is showing. */
-const HEIGHT_FOR_ROUTE_CHIP = 2 * (2 * CONTROL_ROW + space.md);
+/** With less, the chips would lie on the very place that the map is showing. */
+const HEIGHT_FOR_CHIPS = 2 * (2 * CONTROL_ROW + space.md);
 
 interface Props extends PropsWithChildren {
   /** Is told how much of the map's foot the cards cover. */
@@ -27,7 +27,7 @@ interface Props extends PropsWithChildren {
   searchBar: ReactNode;
   menuButton: ReactNode;
   targetChip: ReactNode;
-  routeChip: ReactNode;
+  lowerChips: ReactNode;
   cards: ReactNode;
 }
 
@@ -40,6 +40,7 @@ export function MapLayout(props: Props): ReactNode {
   const [cards, onCardsLayout] = useSize();
   const openHeight = open?.height ?? Infinity;
   const isShort = openHeight < HEIGHT_FOR_COLUMN;
+  const hasRoomForChips = openHeight >= HEIGHT_FOR_CHIPS;
 
   useEffect(() => {
     if (open) map.resize(open);
@@ -57,13 +58,13 @@ export function MapLayout(props: Props): ReactNode {
         {props.renderMap(cards?.height ?? 0)}
         <BareView style={styles.open} onLayout={onOpenLayout}>
           <BareView style={styles.row}>
-            <BareView style={styles.slot}>{props.targetChip}</BareView>
+            <BareView style={styles.slot}>{hasRoomForChips && props.targetChip}</BareView>
             {!showsSearch && props.menuButton}
           </BareView>
           {!isSearching && (
             <BareView style={isShort ? styles.stack : styles.row}>
               <BareView style={isShort ? styles.stack : [styles.slot, styles.aboveLogo]}>
-                {openHeight >= HEIGHT_FOR_ROUTE_CHIP && props.routeChip}
+                {hasRoomForChips && props.lowerChips}
               </BareView>
               <MapButtons isRow={isShort} />
             </BareView>
@@ -98,6 +99,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm, pointerEvents: 'box-none' },
   stack: { gap: space.sm, pointerEvents: 'box-none' },
   slot: { flex: 1, pointerEvents: 'box-none' },
-  aboveLogo: { justifyContent: 'flex-end', paddingBottom: LOGO_ROOM - space.sm },
+  aboveLogo: { gap: space.sm, justifyContent: 'flex-end', paddingBottom: LOGO_ROOM - space.sm },
   cards: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

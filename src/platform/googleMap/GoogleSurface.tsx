@@ -57,7 +57,11 @@ export function GoogleSurface(props: Props): ReactNode {
         showsIndoors={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onMapReady={props.onReady}
+        onMapReady={() => {
+          props.onReady();
+          // Android builds its map anew when the pane comes back, with the camera that it left.
+          order(move);
+        }}
         onRegionChangeStart={onMoveStart}
         onRegionChange={onMove}
         onRegionChangeComplete={onMoveEnd}

@@ -141,6 +141,16 @@ test('padding waits for the map, keeps the logo above the cards, and re-places t
   expect(google().orders.at(-1)).toEqual({ center: expect.anything(), heading: 0, zoom: 3 });
 });
 
+test('a map that Android has rebuilt with an old camera is put right', async () => {
+  const app = await openGoogleMap();
+  const old = google().camera;
+  await tap('Zoom in');
+  await app.ride(SECOND);
+  google().camera = old;
+  await act(async () => google().becomeReady());
+  expect([riderOffCentreDp(app, camera()), camera().zoom]).toEqual([0, 17]);
+});
+
 test('a fix hands Google only the trail’s tail, and a new ride unmounts the lines', async () => {
   const { ride, services } = await openGoogleMap();
   await act(() => services.recorder.start());
