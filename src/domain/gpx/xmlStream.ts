@@ -1,4 +1,5 @@
-import { XMLParser, XMLValidator, type X2jOptions } from 'fast-xml-parser';
+import { XMLParser, type X2jOptions } from 'fast-xml-parser';
+import { isWellFormedXml } from './wellFormed';
 import { createXmlCutter } from './xmlCutter';
 
 export type XmlAttributes = Partial<Record<string, string>>;
@@ -67,8 +68,7 @@ export function createXmlStream(listener: XmlListener): XmlStream {
       const piece = cutter.cut(text);
       if (!piece) return;
       // The parser alone accepts mismatched tags and plain text.
-      const verdict = XMLValidator.validate(piece.xml);
-      if (verdict !== true) throw new Error(verdict.err.msg);
+      if (!isWellFormedXml(piece.xml)) throw new Error('The XML is malformed');
       visit(parser.parse(piece.xml), null, piece.reopenedDepth, piece.unclosedDepth);
     },
     finish: cutter.finish,
