@@ -21,12 +21,15 @@ interface Props {
 }
 
 const GAP = METRICS.space.sm;
+const LABEL_LETTER_WIDTH = 8.7;
 
 /** Labelled figures in equal columns, fewer of them as the figures grow. */
 export function StatGrid({ stats, pt, maxColumns, isOnNavy = false }: Props): ReactNode {
   const [measuredWidth, onLayout] = useWidth();
   const width = measuredWidth || Infinity;
-  const widest = Math.max(...stats.map((stat) => figureWidth(stat, pt)));
+  const widest = Math.max(
+    ...stats.map((stat) => Math.max(figureWidth(stat, pt), stat.label.length * LABEL_LETTER_WIDTH)),
+  );
   const columns = clamp(Math.floor(width / (widest + GAP)), 1, maxColumns);
   const quiet = isOnNavy ? 'navyQuiet' : 'quiet';
   return (

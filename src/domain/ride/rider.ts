@@ -103,7 +103,8 @@ export function moveRider(before: Rider, fix: Fix): Move {
 export function shownSpeedMs({ fix, speed, standstill, isUnsure }: Rider): number | null {
   if (!speed) return fix.speedMs === 0 ? 0 : null;
   if (isUnsure && reportedSpeedMs(fix) === null) return null;
-  return (standstill && !isUnsure) || speed.speedMs < MIN_MOVING_SPEED_MS ? 0 : speed.speedMs;
+  const isAtRest = standstill && !standstill.isPullingAway && !isUnsure;
+  return isAtRest || speed.speedMs < MIN_MOVING_SPEED_MS ? 0 : speed.speedMs;
 }
 
 export function shownElevation({ fix, elevation, elevationEpochMs }: Rider): Elevation | null {

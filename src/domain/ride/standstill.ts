@@ -3,7 +3,10 @@ import { GOOD_ACCURACY_M } from './gates';
 import { NO_EFFORT, type Effort } from './movingTime';
 import type { Fix } from './types';
 
-/** A receiver at rest reports up to 0.3 m/s, and nobody pushes a bicycle slower than 0.5 m/s. */
+/** A receiver at rest reports up to this much. */
+const SPEED_NOISE_MS = 0.3;
+
+/** Above that noise, and below 0.5 m/s, the slowest that anybody pushes a bicycle. */
 export const REST_SPEED_MS = 0.4;
 
 /** How far a still receiver wanders within seconds, however good it claims to be. */
@@ -20,6 +23,8 @@ export interface Standstill {
   anchor: Fix;
   /** Where an unconfirmed start began. */
   rollingFrom: Fix | null;
+  /** The receiver reports a growing speed. That is shown at once, while distance waits. */
+  isPullingAway: boolean;
   /** Apparent riding, held back until a start is confirmed. */
   owed: Effort;
   /** `outside` its error circle is not yet `left`: one fix out there may be a stray. */
@@ -34,16 +39,19 @@ interface Step {
 }
 
 export function standAt(anchor: Fix): Standstill {
-  return { anchor, rollingFrom: null, owed: NO_EFFORT, verdict: 'inside' };
+  return { anchor, rollingFrom: null, isPullingAway: false, owed: NO_EFFORT, verdict: 'inside' };
 }
 
 export function watchForStart(standstill: Standstill, step: Step): Standstill {
   const { anchor, owed } = standstill;
-  const { from, isRolling, effort } = step;
+  const { from, to, isRolling, effort } = step;
+  const hasSpedUp =
+    standstill.isPullingAway || (to.speedMs ?? 0) - (from.speedMs ?? 0) > SPEED_NOISE_MS;
   const rollingFrom = isRolling ? (standstill.rollingFrom ?? from) : null;
   return {
     anchor,
     rollingFrom,
+    isPullingAway: hasSpedUp && isVouchedFor(step),
     owed: { movingS: owed.movingS + effort.movingS, coveredM: owed.coveredM + effort.coveredM },
     verdict: verdictOn(standstill, rollingFrom, step),
   };
@@ -59,20 +67,24 @@ export function creditOf({ owed }: Standstill, progressM: number): Effort {
 function verdictOn(
   { anchor, verdict }: Standstill,
   rollingFrom: Fix | null,
-  { from, to }: Step,
+  step: Step,
 ): Standstill['verdict'] {
+  const { to } = step;
   const origin = rollingFrom ?? to;
   const awayM = distanceM(anchor, to);
   // Drifting back towards the anchor is no way to leave it.
   const rolledM = Math.min(distanceM(origin, to), awayM);
   // The receiver measures speed apart from position, so the two together need little distance.
-  const isVouchedFor = reportsMovement(from) && reportsMovement(to);
-  if (isVouchedFor && rolledM > Math.max(origin.accuracyM, to.accuracyM)) return 'left';
+  if (isVouchedFor(step) && rolledM > Math.max(origin.accuracyM, to.accuracyM)) return 'left';
   const isOutside =
     rolledM > Math.max(WOBBLE_M, origin.accuracyM + to.accuracyM) ||
     awayM > DRIFT_M + anchor.accuracyM + to.accuracyM;
   if (!isOutside) return 'inside';
   return verdict === 'outside' ? 'left' : 'outside';
+}
+
+function isVouchedFor({ from, to }: Step): boolean {
+  return reportsMovement(from) && reportsMovement(to);
 }
 
 function reportsMovement({ speedMs, accuracyM }: Fix): boolean {

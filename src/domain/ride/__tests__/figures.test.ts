@@ -284,3 +284,22 @@ test('rides across the date line', () => {
   );
   expectNear(play(fixes).totals.distanceM, 500, 3);
 });
+
+test('speed shows within 2 s of pulling away, before the position has left its error circle', () => {
+  const fixes = road([
+    [20, 0],
+    [5, 0, 18],
+  ]).map((fix) => ({ ...fix, accuracyM: 10 }));
+  const { speed, totals } = play(fixes).seen[22];
+  expect(speed.value).toBeGreaterThan(0.8);
+  expect(totals.distanceM).toBe(0);
+});
+
+test('a still receiver whose false speed dies away shows none of it', () => {
+  const falseSpeeds = [2.8, 1.5, 1.1, 0.9, 0.5];
+  const fixes = road([[40, 0]]).map((fix, second) => ({
+    ...fix,
+    speedMs: falseSpeeds[second - 20] ?? 0,
+  }));
+  expect(play(fixes).seen.filter(({ speed }) => speed.value)).toEqual([]);
+});
