@@ -15,6 +15,12 @@ import { useBackButton } from '../search/useBackButton';
 
 const WIDTH = 288;
 
+const POI_ROWS = [
+  { kind: 'list', icon: 'bookmarks-outline', title: 'Manage POIs' },
+  { kind: 'here', icon: 'location-outline', title: 'Add POI at my position' },
+  { kind: 'typed', icon: 'keypad-outline', title: 'Add POI by coordinates' },
+] as const;
+
 interface Props {
   onPoiStep(step: PoiStep): void;
   onClose(): void;
@@ -61,21 +67,9 @@ export function MapMenu({ onPoiStep, onClose }: Props): ReactNode {
               title="Show whole ride"
               onPress={closeAnd(map.showWholeRide)}
             />
-            <IconRow
-              icon="bookmarks-outline"
-              title="Manage POIs"
-              onPress={closeAnd(() => onPoiStep({ kind: 'list' }))}
-            />
-            <IconRow
-              icon="location-outline"
-              title="Add POI at my position"
-              onPress={closeAnd(() => onPoiStep({ kind: 'here' }))}
-            />
-            <IconRow
-              icon="keypad-outline"
-              title="Add POI by coordinates"
-              onPress={closeAnd(() => onPoiStep({ kind: 'typed' }))}
-            />
+            {POI_ROWS.map(({ kind, ...row }) => (
+              <IconRow key={kind} {...row} onPress={closeAnd(() => onPoiStep({ kind }))} />
+            ))}
             <IconRow
               icon="options-outline"
               title="Options"

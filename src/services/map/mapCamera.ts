@@ -16,7 +16,7 @@ const SAVE_EVERY_M = 250;
 /** Stands in until the pane has been laid out. */
 const USUAL_VIEW: Size = { width: 390, height: 560 };
 
-export interface MapView {
+interface MapView {
   tracking: Tracking;
   /** The part of the map that no card covers. */
   size: Size;
