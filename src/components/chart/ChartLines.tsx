@@ -3,7 +3,7 @@ import { LineChart, type lineDataItem } from 'react-native-gifted-charts';
 import { useUnistyles } from 'react-native-unistyles';
 import type { ChartPoint } from '../../domain/chart/peakSummary';
 import { clamp } from '../../domain/numbers';
-import { PLOT_MARGIN, type ChartLayout } from './chartLayout';
+import { PLOT_MARGIN, strokeShareOf, type ChartLayout } from './chartLayout';
 
 /**
  * The library ends the shaded area where its first series would end if evenly spaced, and gives
@@ -33,6 +33,7 @@ export function ChartLines({ points, breaks, layout, lineWidth }: Props): ReactN
   });
   const line = points.map(({ y }) => y).map(itemOf);
   const gaps = breaks.map((at) => ({ startIndex: at - 1, endIndex: at, color: 'transparent' }));
+  const solidWidth = Math.max(1, lineWidth * strokeShareOf(points, layout));
   const dashWidth = clamp(lineWidth * 0.4, 1, 3);
   return (
     <LineChart
@@ -51,7 +52,7 @@ export function ChartLines({ points, breaks, layout, lineWidth }: Props): ReactN
       endOpacity2={0}
       data3={line}
       color3={colors.accent}
-      thickness3={lineWidth}
+      thickness3={solidWidth}
       strokeLinecap3="round"
       lineSegments3={gaps}
       data4={points.flatMap(({ threshold }) => threshold ?? []).map(itemOf)}

@@ -145,3 +145,14 @@ export function breaksIn(points: readonly ChartPoint[]): number[] {
   );
   return breaks.length > MAX_BREAKS ? [] : breaks;
 }
+
+/** A line that climbs and falls the plot's height more often than this starts to run together. */
+const CLEAR_SWEEPS = 12;
+const FINEST_SHARE = 0.3;
+
+/** The share of the chosen line width to draw with, so that hours of stops do not become a solid block. */
+export function strokeShareOf(points: readonly ChartPoint[], { plot, toY }: ChartLayout): number {
+  const ys = points.map(({ y }) => toY(y));
+  const travel = ys.reduce((sum, y, index) => sum + Math.abs(y - (ys[index - 1] ?? y)), 0);
+  return clamp((CLEAR_SWEEPS * (plot.bottom - plot.top)) / travel, FINEST_SHARE, 1);
+}

@@ -4,6 +4,7 @@ import {
   layOutChart,
   LINE_HEIGHT_EM,
   minChartHeight,
+  strokeShareOf,
   type ChartData,
 } from '../chartLayout';
 
@@ -79,4 +80,19 @@ test('the line breaks between segments, unless that would leave little of it', (
   const pointsIn = (segments: number[]) => segments.map((segment, x) => ({ x, y: 0, segment }));
   expect(breaksIn(pointsIn([0, 0, 1, 1, 4]))).toEqual([2, 4]);
   expect(breaksIn(pointsIn(Array.from({ length: 100 }, (_, index) => index)))).toEqual([]);
+});
+
+test('only a crowded line is drawn finer than the rider chose', () => {
+  const shareOf = (stops: number) => {
+    const points = Array.from({ length: 2 * stops + 1 }, (_, x) => ({
+      x,
+      y: x % 2 ? 0 : 11,
+      segment: 0,
+    }));
+    return strokeShareOf(
+      points,
+      layOutChart(chartOf(0, [0, 0], { measure: 'speed', points }), FRAME),
+    );
+  };
+  expect([0, 4, 60].map(shareOf)).toEqual([1, 1, 0.3]);
 });
