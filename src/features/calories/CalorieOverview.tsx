@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Card } from '../../components/ui/Card';
 import { Loaded } from '../../components/ui/Loaded';
 import { Segments } from '../../components/ui/Segments';
@@ -46,7 +46,7 @@ interface CardsProps {
   onPeriod(period: Period): void;
 }
 
-function HistoryCards({ history, onPeriod }: CardsProps): ReactNode {
+const HistoryCards = memo(function HistoryCards({ history, onPeriod }: CardsProps): ReactNode {
   const reading = historyReadingOf(history);
   const mainFontPt = useSetting('mainFontPt');
   const statPt = Math.max(SETTING_RANGES.mainFontPt.min, Math.round(mainFontPt * STAT_SCALE));
@@ -61,4 +61,4 @@ function HistoryCards({ history, onPeriod }: CardsProps): ReactNode {
       </Card>
     </>
   );
-}
+});

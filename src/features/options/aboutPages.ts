@@ -19,7 +19,7 @@ export const ABOUT_PAGES: readonly AboutPage[] = [
       ],
       [
         'A search',
-        'The words that you submit and the rough area of the map go to the search server. Nothing is sent while you type.',
+        'The words that you submit, and roughly where to look, go to the search server. Nothing is sent while you type.',
       ],
       [
         'An export',
