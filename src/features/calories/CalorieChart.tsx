@@ -83,7 +83,7 @@ export function CalorieChart({ history, emptyAdvice }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  rail: { flexDirection: 'row', marginTop: theme.space.sm },
+  rail: { flexDirection: 'row' },
   pill: {
     flexShrink: 1,
     flexDirection: 'row',

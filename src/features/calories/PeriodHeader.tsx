@@ -64,7 +64,7 @@ export function PeriodHeader({ period: { span, stepsBack }, reading, onPeriod }:
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { minHeight: theme.size.target },
+  header: { minHeight: theme.size.target, marginBottom: theme.space.sm },
   title: (buttonsWidth: number, isBesideButtons: boolean) => ({
     justifyContent: 'center',
     minHeight: isBesideButtons ? theme.size.target : 0,

@@ -19,7 +19,7 @@ export const ABOUT_PAGES: readonly AboutPage[] = [
       ],
       [
         'A search',
-        'The words that you submit, and roughly where to look, go to the search server. Nothing is sent while you type.',
+        'The words that you submit go to the search server, with where to look: to about 10 km, or 100 m for a nearby search. Nothing is sent while you type.',
       ],
       [
         'An export',
