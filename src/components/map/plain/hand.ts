@@ -10,6 +10,9 @@ const SLOP_DP = 8;
 /** A flick carries the map on as far as it would go in this time. */
 const COAST_S = 0.12;
 
+/** A finger that has rested this long has no speed, though its last one may still be reported. */
+const REST_MS = 100;
+
 export interface Hand {
   gesture: ComposedGesture;
   /** Says where in the view the camera's centre lies. */
@@ -22,6 +25,7 @@ export interface Hand {
 export function createHand(stage: Stage, listener: MapListener, mayCoast: boolean): Hand {
   let centre: Point = { x: 0, y: 0 };
   let touch = { start: centre, dragDp: 0, hasPinched: false, isDown: false };
+  let movedMs = 0;
 
   const cameraNow = (): Camera => stage.shot.getState().camera;
   const fromCentre = (x: number, y: number): Point => ({ x: x - centre.x, y: y - centre.y });
@@ -42,6 +46,7 @@ export function createHand(stage: Stage, listener: MapListener, mayCoast: boolea
       listener.onGrab();
     })
     .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
+      movedMs = performance.now();
       touch.hasPinched ||= numberOfPointers > 1;
       const travel = { x: x - touch.start.x, y: y - touch.start.y };
       // The first change leaves out all that came before the drag was recognised.
@@ -52,7 +57,8 @@ export function createHand(stage: Stage, listener: MapListener, mayCoast: boolea
     .onFinalize(({ velocityX, velocityY }, hasDragged) => {
       if (!touch.isDown) return;
       const coast = { x: velocityX * COAST_S, y: velocityY * COAST_S };
-      const isFlick = mayCoast && hasDragged && !touch.hasPinched;
+      const isMoving = hasDragged && performance.now() - movedMs < REST_MS;
+      const isFlick = mayCoast && isMoving && !touch.hasPinched;
       release(isFlick ? dragged(cameraNow(), coast) : cameraNow());
     });
 
