@@ -17,4 +17,6 @@ export function ImportButton(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({ button: { minHeight: theme.size.target } }));
+const styles = StyleSheet.create((theme) => ({
+  button: { minHeight: theme.size.target, borderRadius: theme.radius.card },
+}));

@@ -33,7 +33,7 @@ export function TrackDetail({ track, onBack }: { track: Track; onBack(): void })
                 track={track}
                 hasElevation={lines.flat().some((point) => point.altM !== null)}
               />
-              <TrackCharts track={track} />
+              {track.pointCount > 1 && <TrackCharts track={track} />}
             </>
           )}
         </Loaded>
