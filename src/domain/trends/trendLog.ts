@@ -9,7 +9,7 @@ export type TrendSpan = 'fiveMinutes' | 'halfHour' | 'wholeRide';
 
 const SPAN_S: Record<TrendSpan, number> = { fiveMinutes: 300, halfHour: 1800, wholeRide: Infinity };
 
-export interface TrendSeries {
+interface TrendSeries {
   points: Required<ChartPoint>[];
   /** Set once the ride has outgrown the span. */
   xRange?: Range;

@@ -17,7 +17,7 @@ const FIGURE_EM = 3;
 const ARROW_EM = 2.75;
 
 // Room for the longest wording is kept at all times, so that the chart never jumps as it changes.
-const ONE_ROW_EM = 23.5;
+const ONE_ROW_EM = 24;
 const EXPLANATION_EM = 19;
 
 export const TrendHeader = memo(function TrendHeader({ measure }: { measure: Measure }): ReactNode {
