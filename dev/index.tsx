@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../src/app/App';
 import { createServices } from '../src/app/createServices';
 import { addSamples } from './samples/addSamples';
+import { addExtremes } from './samples/extremes';
 import { recall, remember } from './simulator/memory';
 import { takeSettings } from './simulator/options';
 import { createSimulator, showInAddress } from './simulator/state';
@@ -33,7 +34,9 @@ async function start(): Promise<void> {
   showInAddress(params);
   showSimulator(simulator, { hasNotch, hasHandle: !isFramed && params.get('panel') !== '0' });
 
-  if (isNewInstall && simulator.getState().data === 'sample') await addSamples(services);
+  const { data } = simulator.getState();
+  if (isNewInstall && data !== 'empty') await addSamples(services);
+  if (isNewInstall && data === 'extreme') await addExtremes(services);
   remember('isInstalled', true);
   if (Object.keys(settings).length > 0) await services.settings.update(settings);
 

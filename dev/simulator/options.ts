@@ -8,7 +8,7 @@ const CHOICES = {
   rate: ['1', '10', '60'],
   permission: ['ask', 'granted', 'denied', 'approximate', 'off'],
   signal: ['good', 'weak', 'none'],
-  data: ['sample', 'empty'],
+  data: ['sample', 'empty', 'extreme'],
   offline: OFF_OR_ON,
   fullDisk: OFF_OR_ON,
   stray: OFF_OR_ON,
