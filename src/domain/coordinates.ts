@@ -1,7 +1,7 @@
 import { readLink, splitOffLink } from './coordinates/links';
 import { readPair } from './coordinates/pair';
 import { withPlainCharacters } from './coordinates/spelling';
-import type { LatLon } from './geo';
+import { isOnEarth, type LatLon } from './geo';
 
 /** Room for the longest map links. */
 export const MAX_PASTED_LENGTH = 4000;
@@ -23,10 +23,6 @@ export function readPosition(text: string): PositionReading {
   const at = (link ? readLink(link) : null) ?? readPair(rest);
   if (!at) return { kind: link ? 'link-without-position' : 'not-a-position' };
   return isOnEarth(at) ? { kind: 'position', at } : { kind: 'out-of-range' };
-}
-
-export function isOnEarth({ lat, lon }: LatLon): boolean {
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 }
 
 /** "48.85840° N, 2.29450° E": good to a metre, and the letters show how typed text was read. */

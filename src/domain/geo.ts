@@ -19,6 +19,10 @@ export const METRES_PER_DEGREE = (6_378_137 * Math.PI) / 180;
 /** geolib rounds to whole metres by default, which loses 4% over steps of 4.17 m. */
 const DISTANCE_RESOLUTION_M = 0.001;
 
+export function isOnEarth({ lat, lon }: LatLon): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}
+
 /** Haversine distance. */
 export function distanceM(from: LatLon, to: LatLon): number {
   return getDistance(from, to, DISTANCE_RESOLUTION_M);

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Page, TitleBar } from '../components/ui/Page';
+import { OptionsButton } from '../features/options/OptionsButton';
 import { ImportButton } from '../features/tracks/ImportButton';
 import { ImportProgressCard } from '../features/tracks/ImportProgressCard';
 import { RouteOfferCard } from '../features/tracks/RouteOfferCard';
@@ -10,6 +11,7 @@ export function TracksScreen(): ReactNode {
     <Page>
       <TitleBar title="Tracks">
         <ImportButton />
+        <OptionsButton />
       </TitleBar>
       <ImportProgressCard />
       <RouteOfferCard />

@@ -14,7 +14,7 @@ import type { LatLon } from '../../domain/geo';
 import { project, type Camera, type Size } from '../../domain/map/camera';
 import { isInFrame } from '../../domain/map/frame';
 import type { Point } from '../../domain/map/world';
-import { BareView } from './bareViews';
+import { BareView } from '../ui/bareViews';
 import { useMayAnimate } from '../ui/motion';
 import { NAME_BOX } from './PinName';
 import { createHand, type Hand } from './plain/hand';
@@ -23,7 +23,7 @@ import { PlainPin } from './plain/PlainPin';
 import { PlainRider } from './plain/PlainRider';
 import { createStage, type Stage } from './plain/stage';
 import type { SurfaceProps } from './surface';
-import { useSize } from './useSize';
+import { useSize } from '../ui/useSize';
 
 export interface BackdropProps extends Size {
   /** As drawn this frame. */

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
+import { BareAnimated } from './bareViews';
 import { useGlide } from './motion';
 import { RoundButton } from './RoundButton';
 import { ThemedText } from './ThemedText';
@@ -54,7 +55,7 @@ export function Sheet({
           onStartShouldSetResponder={() => !holdsTyping}
           onResponderRelease={onClose}
         />
-        <Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>
+        <BareAnimated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>
           <View style={styles.sheet(insets.bottom)} onAccessibilityEscape={onClose}>
             <View style={styles.header}>
               <ThemedText
@@ -74,7 +75,7 @@ export function Sheet({
               <ScrollView keyboardShouldPersistTaps="handled">{body}</ScrollView>
             )}
           </View>
-        </Animated.View>
+        </BareAnimated.View>
       </KeyboardAvoidingView>
     </Modal>
   );

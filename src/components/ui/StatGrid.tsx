@@ -7,7 +7,7 @@ import { METRICS } from '../../theme/tokens';
 import { Figure } from './Figure';
 import { figureWidth } from './figureSize';
 import { Overline } from './ThemedText';
-import { useWidth } from './useWidth';
+import { useWidth } from './useSize';
 
 export interface Stat extends Quantity {
   label: string;

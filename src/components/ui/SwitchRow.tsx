@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { BareAnimated } from './bareViews';
 import { IconRow, type IconRowProps } from './IconRow';
 import { useGlide } from './motion';
 
@@ -26,9 +27,9 @@ export function SwitchRow({ isOn, onChange, ...row }: Props): ReactNode {
       onPress={() => onChange(!isOn)}
       trailing={
         <View style={styles.track(isOn)}>
-          <Animated.View style={{ width: KNOB, transform: [{ translateX }] }}>
+          <BareAnimated.View style={{ width: KNOB, transform: [{ translateX }] }}>
             <View style={styles.knob} />
-          </Animated.View>
+          </BareAnimated.View>
         </View>
       }
     />

@@ -1,4 +1,4 @@
-import { distanceM } from '../geo';
+import { distanceM, isOnEarth } from '../geo';
 import type { Fix } from './types';
 
 export const MAX_ACCURACY_M = 30;
@@ -20,8 +20,8 @@ export interface Strays {
   last: Fix;
 }
 
-export function isWellFormed({ lat, lon, epochMs }: Fix): boolean {
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && Number.isFinite(epochMs);
+export function isWellFormed(fix: Fix): boolean {
+  return isOnEarth(fix) && Number.isFinite(fix.epochMs);
 }
 
 export function isAccurate({ accuracyM }: Fix): boolean {

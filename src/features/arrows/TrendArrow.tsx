@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { Animated } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
+import { BareAnimated } from '../../components/ui/bareViews';
 import { useGlide } from '../../components/ui/motion';
 import type { ColorName } from '../../theme/tokens';
 import type { ArrowShape } from './trendReading';
@@ -31,7 +31,7 @@ export const TrendArrow = memo(function TrendArrow({ shape, size }: Props): Reac
     outputRange: ['0deg', '90deg'],
   });
   return (
-    <Animated.View aria-hidden style={{ width: size, height: size, transform: [{ rotate }] }}>
+    <BareAnimated.View aria-hidden style={{ width: size, height: size, transform: [{ rotate }] }}>
       <Svg width={size} height={size} viewBox="0 0 48 48">
         <Circle cx={24} cy={24} r={24} fill={colors[tint]} />
         <Path
@@ -43,6 +43,6 @@ export const TrendArrow = memo(function TrendArrow({ shape, size }: Props): Reac
           strokeLinejoin="round"
         />
       </Svg>
-    </Animated.View>
+    </BareAnimated.View>
   );
 });

@@ -5,7 +5,7 @@ import { Figure } from '../../components/ui/Figure';
 import { figureWidth } from '../../components/ui/figureSize';
 import { RoundButton } from '../../components/ui/RoundButton';
 import { Overline } from '../../components/ui/ThemedText';
-import { useWidth } from '../../components/ui/useWidth';
+import { useWidth } from '../../components/ui/useSize';
 import type { Period } from '../../domain/calories/periods';
 import { useSetting } from '../../hooks/useSetting';
 import { METRICS } from '../../theme/tokens';

@@ -10,23 +10,26 @@ import { useSetting } from '../../hooks/useSetting';
 import { TrendArrow } from '../arrows/TrendArrow';
 import { TrendCaption } from '../arrows/TrendCaption';
 import { useTrend } from '../arrows/useTrend';
+import type { TileLayout } from './tileLayout';
 
 const TIMES_MAIN_FONT = 3;
 const ARROW_GAP = 8;
 
-export function SpeedCard({ width, padding }: { width: number; padding: number }): ReactNode {
+export function SpeedCard({ width, layout }: { width: number; layout: TileLayout }): ReactNode {
   const { label, value, unit, spoken, shape } = useTrend('speed');
   const wantedPt = useSetting('mainFontPt') * TIMES_MAIN_FONT;
   const arrowSize = Math.round(clamp(wantedPt * 0.6, 32, width * 0.2));
-  const maxWidth = width - 2 * (padding + 1) - arrowSize - ARROW_GAP;
+  const maxWidth = width - 2 * (layout.padding + 1) - arrowSize - ARROW_GAP;
+  // At large sizes the unit moves up beside the label, and leaves its room to the digits.
+  const inlineUnit = layout.columns === 2 ? unit : '';
   // Sized for two whole digits, so that it does not jump between 9.9 and 10.0.
-  const pt = fitFigurePt({ value: '88.8', unit }, wantedPt, maxWidth);
+  const pt = fitFigurePt({ value: '88.8', unit: inlineUnit }, wantedPt, maxWidth);
   return (
-    <Card style={styles.card(padding)}>
+    <Card style={styles.card(layout.padding)}>
       <View accessible role="group" aria-label={`${label} ${spoken}`}>
-        <Overline>{label}</Overline>
+        <Overline>{inlineUnit ? label : `${label} · ${unit}`}</Overline>
         <View style={styles.line}>
-          <Figure value={value} unit={unit} pt={pt} maxWidth={maxWidth} />
+          <Figure value={value} unit={inlineUnit} pt={pt} maxWidth={maxWidth} />
           <TrendArrow shape={shape} size={arrowSize} />
         </View>
       </View>

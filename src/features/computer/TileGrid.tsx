@@ -12,7 +12,7 @@ export function TileGrid(): ReactNode {
   const layout = layOutTiles(width, useSetting('mainFontPt'));
   return (
     <>
-      <SpeedCard width={width} padding={layout.padding} />
+      <SpeedCard width={width} layout={layout} />
       <View style={styles.pair(layout.columns)}>
         <DistanceTile layout={layout} />
         <TotalTile name="elapsed" layout={layout} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
-import { BareAnimated } from '../../components/map/bareViews';
+import { BareAnimated } from '../../components/ui/bareViews';
 import { useGlide } from '../../components/ui/motion';
 import { Touchable } from '../../components/ui/Touchable';
 import { useStoreInView } from '../../hooks/useInView';

@@ -6,7 +6,7 @@ import { Figure } from '../../components/ui/Figure';
 import { figureWidth } from '../../components/ui/figureSize';
 import { SwipeArea } from '../../components/ui/SwipeArea';
 import { Overline } from '../../components/ui/ThemedText';
-import { useWidth } from '../../components/ui/useWidth';
+import { useWidth } from '../../components/ui/useSize';
 import { useLive } from '../../hooks/useLive';
 import { useSetting } from '../../hooks/useSetting';
 import { quantityOf, type Quantity } from '../../lib/format';

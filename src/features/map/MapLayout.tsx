@@ -1,7 +1,7 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { BareView } from '../../components/map/bareViews';
-import { useSize } from '../../components/map/useSize';
+import { BareView } from '../../components/ui/bareViews';
+import { useSize } from '../../components/ui/useSize';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import { METRICS } from '../../theme/tokens';

@@ -11,7 +11,7 @@ import { useInView } from '../../hooks/useInView';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import type { PoiStep } from '../pois/poiStep';
-import { useBackButton } from '../search/useBackButton';
+import { useBackButton } from '../../hooks/useBackButton';
 
 const WIDTH = 288;
 

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { GivenSurface } from '../../components/map/GivenSurface';
-import { useSize } from '../../components/map/useSize';
+import { useSize } from '../../components/ui/useSize';
 import type { LatLon } from '../../domain/geo';
 import type { Track } from '../../domain/track';
 import { useSetting } from '../../hooks/useSetting';

@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
+import { BareAnimated } from '../../components/ui/bareViews';
 import { Icon } from '../../components/ui/Icon';
 import { useGlide } from '../../components/ui/motion';
 import { ThemedText } from '../../components/ui/ThemedText';
@@ -35,7 +36,7 @@ export function NoticeToast(): ReactNode {
 function Toast({ title, advice, isFailure }: Notice): ReactNode {
   const opacity = useGlide(1, 0);
   return (
-    <Animated.View style={{ opacity }}>
+    <BareAnimated.View style={{ opacity }}>
       <View style={styles.toast(isFailure)}>
         {isFailure && <Icon name="alert-circle" size={20} color="onFill" />}
         <View style={styles.words}>
@@ -49,7 +50,7 @@ function Toast({ title, advice, isFailure }: Notice): ReactNode {
           )}
         </View>
       </View>
-    </Animated.View>
+    </BareAnimated.View>
   );
 }
 

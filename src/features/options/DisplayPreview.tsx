@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { ChartText } from '../../components/chart/ChartText';
 import { Figure } from '../../components/ui/Figure';
-import { useWidth } from '../../components/ui/useWidth';
+import { useWidth } from '../../components/ui/useSize';
 import { SETTING_RANGES } from '../../domain/settings';
 import { useSetting } from '../../hooks/useSetting';
 import { quantityOf } from '../../lib/format';

@@ -7,7 +7,7 @@ import { ThemedText } from '../../components/ui/ThemedText';
 import { emphasise } from '../../domain/search/emphasis';
 import type { Place } from '../../domain/search/place';
 import { Pointer } from './Pointer';
-import { useIsCramped } from './useIsCramped';
+import { useIsCramped } from '../../components/ui/useIsCramped';
 import { useWayTo } from './useWayTo';
 
 export interface RowLook {

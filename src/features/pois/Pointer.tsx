@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { BareView } from '../../components/ui/bareViews';
 import { Icon } from '../../components/ui/Icon';
 import { useStoreInView } from '../../hooks/useInView';
 import { useServices } from '../../hooks/useServices';
@@ -17,8 +17,11 @@ export function Pointer({ bearingDeg, size, color }: Props): ReactNode {
     Math.round(tracking.move.camera.headingDeg),
   );
   return (
-    <View testID="pointer" style={{ transform: [{ rotate: `${bearingDeg - mapHeadingDeg}deg` }] }}>
+    <BareView
+      testID="pointer"
+      style={{ transform: [{ rotate: `${bearingDeg - mapHeadingDeg}deg` }] }}
+    >
       <Icon name="arrow-up" size={size} color={color} />
-    </View>
+    </BareView>
   );
 }

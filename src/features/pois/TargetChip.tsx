@@ -6,7 +6,7 @@ import { Icon } from '../../components/ui/Icon';
 import { ThemedText } from '../../components/ui/ThemedText';
 import { useHasPick, useIsSearching } from '../search/useSearch';
 import { Pointer } from './Pointer';
-import { useIsCramped } from './useIsCramped';
+import { useIsCramped } from '../../components/ui/useIsCramped';
 import { useTargetSummary } from './useTargetSummary';
 
 export function TargetChip({ onPress }: { onPress(poiId: string): void }): ReactNode {

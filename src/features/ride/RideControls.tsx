@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useIsCramped } from '../../components/ui/useIsCramped';
 import { useLive } from '../../hooks/useLive';
 import { useLocationStatus } from '../../hooks/useLocationStatus';
 import { useServices } from '../../hooks/useServices';
@@ -12,8 +13,6 @@ import { SaveRideSheet } from './SaveRideSheet';
 /** Pause takes the place of Start, and "Save ride" that of Stop: a double tap would hit them. */
 const DOUBLE_TAP_MS = 500;
 
-const NARROW_WINDOW = 360;
-
 const MAIN_CONTROL = {
   idle: { label: 'Start', icon: 'play', command: 'start' },
   recording: { label: 'Pause', icon: 'pause', command: 'pause' },
@@ -24,7 +23,7 @@ export function RideControls(): ReactNode {
   const { recorder } = useServices();
   const phase = useLive((live) => live.phase);
   const { access } = useLocationStatus();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW;
+  const isNarrow = useIsCramped();
   const isResting = useSteady(phase, DOUBLE_TAP_MS) !== phase;
   const [isStopping, setIsStopping] = useState(false);
   const isSheetSettled = useSteady(isStopping, isStopping ? DOUBLE_TAP_MS : 0);

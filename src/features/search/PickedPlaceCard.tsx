@@ -17,7 +17,7 @@ import { usePoiChange } from '../pois/usePoiChange';
 import { usePoi } from '../pois/usePois';
 import { useWayTo } from '../pois/useWayTo';
 import { lookOfPlace } from './placeLooks';
-import { useBackButton } from './useBackButton';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useIsSearching } from './useSearch';
 
 export function PickedPlaceCard(): ReactNode {

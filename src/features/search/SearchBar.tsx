@@ -6,7 +6,7 @@ import { MAX_TEXT_SCALE } from '../../components/ui/ThemedText';
 import { Touchable } from '../../components/ui/Touchable';
 import { MAX_PASTED_LENGTH } from '../../domain/coordinates';
 import { useServices } from '../../hooks/useServices';
-import { useIsCramped } from '../pois/useIsCramped';
+import { useIsCramped } from '../../components/ui/useIsCramped';
 import { useIsSearching, useSearchText } from './useSearch';
 
 const PROMPT = 'Search address or place';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useServices } from '../../hooks/useServices';
 import { NearbyButtons } from './NearbyButtons';
 import { SearchResults } from './SearchResults';
-import { useBackButton } from './useBackButton';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useIsSearching } from './useSearch';
 
 /** Covers the map while search is open. It stays mounted, or it would miss the keyboard's arrival. */

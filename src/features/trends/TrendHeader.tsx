@@ -5,7 +5,7 @@ import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { LINE_HEIGHT_EM } from '../../components/chart/chartLayout';
 import { ChartText } from '../../components/chart/ChartText';
 import { Figure } from '../../components/ui/Figure';
-import { useWidth } from '../../components/ui/useWidth';
+import { useWidth } from '../../components/ui/useSize';
 import type { Measure } from '../../domain/ride/types';
 import { useLive } from '../../hooks/useLive';
 import { useSetting } from '../../hooks/useSetting';

@@ -1,5 +1,4 @@
-import { isOnEarth } from '../../domain/coordinates';
-import type { Bounds } from '../../domain/geo';
+import { isOnEarth, type Bounds } from '../../domain/geo';
 import type { Candidate } from '../../domain/search/shortlist';
 import { Failure } from '../../lib/failures';
 import { kindOfTag } from './kinds';

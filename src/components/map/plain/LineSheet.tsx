@@ -3,7 +3,7 @@ import Svg, { G, Path } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 import { project, unproject, type Camera, type Size } from '../../../domain/map/camera';
 import { frameAround, frameHolds, type Frame } from '../../../domain/map/frame';
-import { BareView } from '../bareViews';
+import { BareView } from '../../ui/bareViews';
 import { pensFor, type Pen } from '../looks';
 import type { SurfaceProps } from '../surface';
 import { linePath } from './linePath';

@@ -3,7 +3,7 @@ import type { ViewStyle } from 'react-native';
 import { displace } from '../../../domain/geo';
 import { dpFromCentre } from '../../../domain/map/camera';
 import type { RiderPosition } from '../../../domain/ride/types';
-import { BareView } from '../bareViews';
+import { BareView } from '../../ui/bareViews';
 import { MARKER_ART, riderLook } from '../markerArt';
 import { MarkerPicture } from '../MarkerPicture';
 
