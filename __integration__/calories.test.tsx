@@ -49,7 +49,7 @@ async function saveRide() {
 }
 
 describe('the pane', () => {
-  test('30 minutes at 20 km/h and 70 kg show as 294 kcal in the present hour', async () => {
+  test('acceptance 10: 30 minutes at 20 km/h and 70 kg show as 294 kcal in the present hour', async () => {
     const { ride } = await openApp();
     await tap('Start');
     await ride({ seconds: 1800, kmh: 20 }, 300);

@@ -161,7 +161,7 @@ test('a long press marks its place until its sheet closes, and leaves tracking o
   expect(services.settings.store.getState().tracking).toBe(true);
 });
 
-test('hiding the search bar leaves the map alone in the pane, with the menu floating over it', async () => {
+test('acceptance 6: hiding the search bar leaves the map alone in the pane, with the menu floating over it', async () => {
   await openMap();
   const floatingMenu = () =>
     within(screen.getByTestId('map-area')).queryByRole('button', { name: 'Map menu' });

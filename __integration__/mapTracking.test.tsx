@@ -18,7 +18,7 @@ async function rideOnMap(opening?: Parameters<typeof openMap>[0]) {
 
 const isTracking = () => screen.queryByRole('button', { name: 'Tracking is on' }) !== null;
 
-test('panning turns tracking off, and turning it on again centres the map', async () => {
+test('acceptance 5: panning turns tracking off, and turning it on again centres the map', async () => {
   const app = await rideOnMap();
   expect(riderOffCentreDp(app)).toBeCloseTo(0);
 

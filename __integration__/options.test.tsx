@@ -7,7 +7,7 @@ async function type(button: RegExp, field: string, text: string) {
   await tap('Save');
 }
 
-test('a main font of 60 pt redraws the tiles at once, and leaves the trend font alone', async () => {
+test('acceptance 11: a main font of 60 pt redraws the tiles at once, and leaves the trend font alone', async () => {
   await openApp();
   const distance = () => within(screen.getByLabelText(/^Distance /)).getByText('0.00');
   expect(distance()).toHaveStyle({ fontSize: 34 });

@@ -17,7 +17,7 @@ function listed() {
   return rows.map((row) => row.props.accessibilityLabel.split(',')[0]);
 }
 
-test('a long-pressed POI made the target has a pin, and a chip within 1 m of geolib', async () => {
+test('acceptance 4: a long-pressed POI made the target has a pin, and a chip within 1 m of geolib', async () => {
   const { storedPois } = await openMapAtHome();
   await longPress(50, 100);
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('POI 1');

@@ -56,7 +56,7 @@ async function openWithRides(starts: Date[]) {
   return app;
 }
 
-describe('acceptance', () => {
+describe('files', () => {
   it('7: exports a saved track of 120 points as 120 trkpt and no wpt, and shares it', async () => {
     const { phone } = await openRecordedRide(await openApp());
     await tap('Export GPX');

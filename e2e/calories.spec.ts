@@ -12,7 +12,9 @@ async function importText(page: Page, text: string) {
   ).setFiles({ name: 'a.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 }
 
-test('30 minutes at 20 km/h and 70 kg show as 294 kcal in the 24-hour view', async ({ page }) => {
+test('acceptance 10: 30 minutes at 20 km/h and 70 kg show as 294 kcal in the 24-hour view', async ({
+  page,
+}) => {
   await openApp(page, { ride: 'steady', rate: 60 });
   await tap(page, 'Start');
   await expect(page.getByTestId('sim-progress')).toHaveText(/Finished/, { timeout: 180_000 });

@@ -7,7 +7,7 @@ const NIGHT_PAGE = 'rgb(14, 21, 36)';
 
 test.use({ timezoneId: 'Europe/Paris' });
 
-test('60 pt and night redraw the tiles at once, and leave the trend font alone', async ({
+test('acceptance 11: 60 pt and night redraw the tiles at once, and leave the trend font alone', async ({
   page,
 }) => {
   await openApp(page, { ride: 'steady', clock: '2027-05-12T10:00:00Z' });

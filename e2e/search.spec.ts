@@ -13,7 +13,7 @@ async function openMap(page: Page) {
   return page.getByRole('textbox', { name: 'Search address or place' });
 }
 
-test('a long-pressed POI made the target has a pin, and a chip within 1 m of geolib', async ({
+test('acceptance 4: a long-pressed POI made the target has a pin, and a chip within 1 m of geolib', async ({
   page,
 }) => {
   await openMap(page);

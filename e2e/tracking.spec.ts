@@ -76,7 +76,7 @@ for (const hand of ['mouse', 'touch'] as const) {
   test.describe(`by ${hand}`, () => {
     test.use({ hasTouch: hand === 'touch' });
 
-    test('a nudge snaps back, a pan ends tracking, and only the figures change pane', async ({
+    test('acceptance 5: a nudge snaps back, a pan ends tracking, and only the figures change pane', async ({
       page,
     }) => {
       await rideOnMap(page);
@@ -124,7 +124,7 @@ test.describe('zooming', () => {
   });
 });
 
-test('the map takes the place of a hidden search bar, and the rider stays centred', async ({
+test('acceptance 6: the map takes the place of a hidden search bar, and the rider stays centred', async ({
   page,
 }) => {
   await rideOnMap(page);

@@ -15,7 +15,9 @@ async function importText(page: Page, text: string) {
   await (await opening).setFiles({ ...file, buffer: Buffer.from(text) });
 }
 
-test('7: a saved track of 120 points exports as 120 trkpt and no wpt', async ({ page }) => {
+test('acceptance 7: a saved track of 120 points exports as 120 trkpt and no wpt', async ({
+  page,
+}) => {
   await openApp(page);
   await importText(
     page,
@@ -33,7 +35,9 @@ test('7: a saved track of 120 points exports as 120 trkpt and no wpt', async ({ 
   expect(text).not.toContain('<wpt');
 });
 
-test('8: an import of 300 trkpt is listed with its distance and drawn in red', async ({ page }) => {
+test('acceptance 8: an import of 300 trkpt is listed with its distance and drawn in red', async ({
+  page,
+}) => {
   await openApp(page, { 'set.colorMode': 'day', signal: 'none' });
   await importText(page, RIVER_LOOP);
   await expect(page.getByRole('button', { name: /^River loop, Following/ })).toContainText(
@@ -44,7 +48,7 @@ test('8: an import of 300 trkpt is listed with its distance and drawn in red', a
   await expect(page.getByTestId('map-route')).toHaveAttribute('stroke', THEMES.day.colors.route);
 });
 
-test('9: a malformed file could not be read, and adds no track', async ({ page }) => {
+test('acceptance 9: a malformed file could not be read, and adds no track', async ({ page }) => {
   await openApp(page);
   await importText(page, RIVER_LOOP.slice(0, -30));
   await expect(page.getByText('File could not be read')).toBeVisible();
