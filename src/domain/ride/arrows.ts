@@ -2,7 +2,7 @@ import { historySpanS, rollingAverage, type History, type Reading } from './roll
 import type { Arrow, Measure, Trend } from './types';
 
 /** How far above or below its threshold a value must be, in m/s and in metres. */
-const MARGINS: Record<Measure, number> = { speed: 0.3, elevation: 2 };
+export const ARROW_MARGINS: Record<Measure, number> = { speed: 0.3, elevation: 2 };
 
 /** A shorter average is no threshold. */
 const WARM_UP_S = 5;
@@ -34,8 +34,8 @@ export function trendOf(
   const threshold = value === null ? null : rollingAverage(history, measure, windowS);
   if (value === null || threshold === null || !canPoint(history, reading, measure))
     return { value, threshold, arrow: 'flat' };
-  if (value - threshold > MARGINS[measure]) return { value, threshold, arrow: 'up' };
-  return { value, threshold, arrow: threshold - value > MARGINS[measure] ? 'down' : 'flat' };
+  if (value - threshold > ARROW_MARGINS[measure]) return { value, threshold, arrow: 'up' };
+  return { value, threshold, arrow: threshold - value > ARROW_MARGINS[measure] ? 'down' : 'flat' };
 }
 
 /** An arrow is flat, with no wait, at a standstill and until there is enough to compare. */
