@@ -1,10 +1,10 @@
-import type { RidePoint } from '../track';
+import type { RidePoint, Totals } from '../track';
 import { CLOCK_TOLERANCE_MS, NO_SKEW, observeSkew, type ClockSkew } from './clockSkew';
 import type { Strays } from './gates';
 import type { Rider } from './rider';
 import { extendHistory, NO_HISTORY, type History } from './rollingAverage';
 import { NO_SIGNALS, type Signals } from './signals';
-import { NO_TALLY, type Tally } from './tally';
+import { NO_TALLY, tallyOf, type Tally } from './tally';
 import type { RidePhase } from './types';
 
 /** Plain data of a bounded size. All but `history` is stored as JSON while a ride is open. */
@@ -100,6 +100,12 @@ export function restoreRide(checkpoint: string, recentPoints: readonly RidePoint
   const stored = JSON.parse(checkpoint) as Omit<Ride, 'history'>;
   const history = stored.isJoined ? recentPoints.reduce(extendHistory, NO_HISTORY) : NO_HISTORY;
   return { ...stored, history };
+}
+
+/** A paused ride with these totals, for one whose checkpoint a migration has dropped. */
+export function rideFromTotals(totals: Totals, segment = NOTHING_RIDDEN.segment): Ride {
+  const earlierMs = totals.elapsedTimeS * 1000;
+  return { ...createRide(), phase: 'paused', earlierMs, tally: tallyOf(totals), segment };
 }
 
 export function elapsedMs({ phase, earlierMs, sinceMs }: Ride, nowMs: number): number {

@@ -7,6 +7,7 @@ export {
   pauseRide,
   restoreRide,
   resumeRide,
+  rideFromTotals,
   startRide,
   stopRide,
   type Ride,

@@ -55,3 +55,14 @@ export function totalsOf(
     caloriesKcal,
   };
 }
+
+export function tallyOf(totals: Totals): Tally {
+  const { distanceM, movingTimeS, caloriesKcal, maxSpeedMs, elevGainM, elevLossM } = totals;
+  return {
+    distanceM,
+    movingTimeS,
+    caloriesKcal,
+    top: { ...NO_TOP_SPEED, maxMs: maxSpeedMs },
+    climb: { ...NO_CLIMB, gainM: elevGainM, lossM: elevLossM },
+  };
+}

@@ -15,6 +15,7 @@ export function RecoverySheet(): ReactNode {
       title="Unfinished ride"
       message={`Velotrend closed during the ride that began on ${format(startedAt, "EEE d MMM 'at' HH:mm")}. Everything up to then was kept.`}
       carryOn={{ label: 'Resume ride', onPress: recorder.resume }}
+      suggests="carrying-on"
       onClose={() => setIsPutOff(true)}
     />
   );

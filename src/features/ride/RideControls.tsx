@@ -23,15 +23,15 @@ export function RideControls(): ReactNode {
   const { recorder } = useServices();
   const phase = useLive((live) => live.phase);
   const { access } = useLocationStatus();
-  const isNarrow = useIsCramped();
+  const isCramped = useIsCramped();
   const isResting = useSteady(phase, DOUBLE_TAP_MS) !== phase;
   const [isStopping, setIsStopping] = useState(false);
   const isSheetSettled = useSteady(isStopping, isStopping ? DOUBLE_TAP_MS : 0);
   const { label, icon, command } = MAIN_CONTROL[phase];
   const keepRiding = (): void => setIsStopping(false);
   return (
-    <View style={styles.card(isNarrow)}>
-      <RideStatusLines isNarrow={isNarrow} />
+    <View style={styles.card(isCramped)}>
+      <RideStatusLines isCramped={isCramped} />
       {phase !== 'idle' && (
         <RideButton label="Stop" icon="stop" onPress={() => setIsStopping(true)} />
       )}
@@ -46,8 +46,9 @@ export function RideControls(): ReactNode {
       {isStopping && (
         <SaveRideSheet
           title="Finish this ride?"
-          carryOn={{ label: 'Keep riding', look: 'quiet', onPress: keepRiding }}
+          carryOn={{ label: 'Keep riding', onPress: keepRiding }}
           isResting={!isSheetSettled}
+          suggests="saving"
           onClose={keepRiding}
         />
       )}
@@ -56,15 +57,15 @@ export function RideControls(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  card: (isNarrow: boolean) => ({
+  card: (isCramped: boolean) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.space.sm,
     marginHorizontal: theme.space.lg,
     marginBottom: theme.space.sm,
-    paddingVertical: isNarrow ? theme.space.sm : theme.space.md,
-    paddingRight: isNarrow ? theme.space.sm : theme.space.md,
-    paddingLeft: isNarrow ? theme.space.md : theme.space.lg,
+    paddingVertical: isCramped ? theme.space.sm : theme.space.md,
+    paddingRight: isCramped ? theme.space.sm : theme.space.md,
+    paddingLeft: isCramped ? theme.space.md : theme.space.lg,
     borderRadius: theme.radius.hero,
     backgroundColor: theme.colors.navy,
   }),

@@ -18,7 +18,7 @@ const MARKS: Record<RideStatus['tone'], { name: IconName; size: number; color: C
   target: { name: 'flag', size: 14, color: 'navyQuiet' },
 };
 
-export function RideStatusLines({ isNarrow }: { isNarrow: boolean }): ReactNode {
+export function RideStatusLines({ isCramped }: { isCramped: boolean }): ReactNode {
   const { headline, tone, line, figures } = describeRide({
     ...useLive(({ phase, gps, startedAt }) => ({ phase, gps, startedAt })),
     hasAccess: useLocationStatus().access === 'granted',
@@ -26,12 +26,12 @@ export function RideStatusLines({ isNarrow }: { isNarrow: boolean }): ReactNode 
     offRoute: useRouteSummary()?.offRoute ?? null,
     target: useTargetSummary(),
   });
-  const size = isNarrow ? 'caption' : 'label';
+  const size = isCramped ? 'caption' : 'label';
   const color = tone === 'warning' ? 'navyWarning' : 'navyQuiet';
   return (
     <View accessible style={styles.status}>
       <ThemedText
-        size={isNarrow ? 'heading' : 'title'}
+        size={isCramped ? 'heading' : 'title'}
         medium
         color="onFill"
         allowFontScaling={false}

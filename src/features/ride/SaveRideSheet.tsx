@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ActionButton, type ActionButtonProps } from '../../components/ui/ActionButton';
+import { ActionButton } from '../../components/ui/ActionButton';
 import { Banner } from '../../components/ui/Banner';
 import { Card } from '../../components/ui/Card';
 import { Sheet } from '../../components/ui/Sheet';
@@ -18,12 +18,20 @@ interface Props {
   title: string;
   message?: string;
   /** The choice other than saving. */
-  carryOn: ActionButtonProps;
+  carryOn: { label: string; onPress(): void };
+  suggests: 'saving' | 'carrying-on';
   isResting?: boolean;
   onClose(): void;
 }
 
-export function SaveRideSheet({ title, message, carryOn, isResting, onClose }: Props): ReactNode {
+export function SaveRideSheet({
+  title,
+  message,
+  carryOn,
+  suggests,
+  isResting,
+  onClose,
+}: Props): ReactNode {
   const { recorder, notices } = useServices();
   const units = useSetting('units');
   const distance = useLive(({ totals }) => quantityOf('distance', totals.distanceM, units));
@@ -56,12 +64,12 @@ export function SaveRideSheet({ title, message, carryOn, isResting, onClose }: P
       )}
       <ActionButton
         label="Save ride"
-        look={carryOn.look === 'quiet' ? 'accent' : 'quiet'}
+        look={suggests === 'saving' ? 'accent' : 'quiet'}
         isBusy={saving.isPending}
         isResting={isResting}
         onPress={() => saving.mutate()}
       />
-      <ActionButton {...carryOn} />
+      <ActionButton {...carryOn} look={suggests === 'saving' ? 'quiet' : 'accent'} />
     </Sheet>
   );
 }

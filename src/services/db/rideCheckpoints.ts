@@ -8,13 +8,12 @@ export async function putCheckpoint(sql: Sql, trackId: string, checkpoint: strin
   );
 }
 
-export async function readCheckpoint(sql: Sql, trackId: string): Promise<string> {
+export async function readCheckpoint(sql: Sql, trackId: string): Promise<string | undefined> {
   const [row] = await sql.all<{ checkpoint: string }>(
     'SELECT checkpoint FROM ride_checkpoints WHERE trackId = ?',
     [trackId],
   );
-  if (!row) throw new Error(`Open ride ${trackId} has no checkpoint`);
-  return row.checkpoint;
+  return row?.checkpoint;
 }
 
 export async function deleteCheckpoint(sql: Sql, trackId: string): Promise<void> {

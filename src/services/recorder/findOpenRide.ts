@@ -1,4 +1,4 @@
-import { HISTORY_S, restoreRide, type Ride } from '../../domain/ride/ride';
+import { HISTORY_S, restoreRide, rideFromTotals, type Ride } from '../../domain/ride/ride';
 import type { RidePoint, Track } from '../../domain/track';
 import { readCheckpoint } from '../db/rideCheckpoints';
 import { selectPoints } from '../db/trackPoints';
@@ -16,10 +16,12 @@ export async function findOpenRide(sql: Sql): Promise<OpenRide | null> {
   const track = await findOpenTrack(sql);
   if (!track) return null;
   const recent = await readRecentPoints(sql, track);
+  const last = recent.at(-1);
+  const checkpoint = await readCheckpoint(sql, track.id);
   return {
     track,
-    ride: restoreRide(await readCheckpoint(sql, track.id), recent),
-    lastStoredEpochMs: recent.at(-1)?.epochMs ?? Date.parse(track.startedAt),
+    ride: checkpoint ? restoreRide(checkpoint, recent) : rideFromTotals(track, last?.segment),
+    lastStoredEpochMs: last?.epochMs ?? Date.parse(track.startedAt),
   };
 }
 

@@ -23,7 +23,7 @@ import type { Notices } from '../notices';
 import type { Clock, Device } from '../ports/device';
 import { findOpenRide } from './findOpenRide';
 import { createRideFeed } from './rideFeed';
-import { newRideTrack, openRideLog, type RideLog } from './rideLog';
+import { newRideTrack, openRideLog, type RideLog, type Standing } from './rideLog';
 import { createSilenceWatch } from './silenceWatch';
 import type { LiveState, Recorder, StopOutcome } from './types';
 
@@ -70,21 +70,29 @@ export function createRecorder(needs: Needs): Recorder {
       ...figures,
       // The same object while nothing moved, so that a tick of the clock redraws no map.
       position: shallow(position, figures.position) ? position : figures.position,
-      startedAt: log?.written().startedAt ?? null,
       silenceS: silence.longestS(),
       ...flags,
     });
   }
 
-  async function commit(): Promise<void> {
-    if (!log || ride.phase === 'idle') return;
-    const isWriteFailing = await log
-      .commit(ride.phase, live.getState().totals, checkpointOf(ride, clock.now()))
-      .then(
-        () => false,
-        () => true,
-      );
+  function standing(): Standing {
+    const nowMs = clock.now();
+    return {
+      state: ride.phase === 'recording' ? 'recording' : 'paused',
+      totals: readRide(ride, rules(), nowMs).totals,
+      checkpoint: checkpointOf(ride, nowMs),
+    };
+  }
+
+  function reportWrite(isWriteFailing: boolean): void {
     if (isWriteFailing !== live.getState().isWriteFailing) live.setState({ isWriteFailing });
+  }
+
+  async function commit(): Promise<void> {
+    await log?.commit().then(
+      () => reportWrite(false),
+      () => reportWrite(true),
+    );
   }
 
   function enter(next: Ride, flags?: Partial<LiveState>): Promise<void> {
@@ -115,35 +123,42 @@ export function createRecorder(needs: Needs): Recorder {
       log?.add(step);
       step.beeps.forEach((beep) => playBeep(beep));
     }
+    const hasNews = ride.phase === 'recording' || live.getState().isWriteFailing;
+    // Begun first, so that a fault in a drawing cannot cost a point, nor a slow disk delay a figure.
+    const stored = hasNews && log?.isWriteDue() && commit();
     feed.add(points);
     publish();
-    const hasNews = ride.phase === 'recording' || live.getState().isWriteFailing;
-    if (hasNews && log?.isWriteDue()) await commit();
+    await stored;
   }
 
   async function start(): Promise<void> {
     if (log) return;
     const nowMs = clock.now();
-    log = openRideLog(database, newRideTrack(new Date(nowMs)));
+    log = openRideLog(database, newRideTrack(new Date(nowMs)), standing);
     feed.clear();
     silence.forget();
-    await enter(startRide(ride, nowMs));
+    await enter(startRide(ride, nowMs), { startedAt: log.written().startedAt });
   }
 
   async function stop(): Promise<StopOutcome> {
     const closing = log;
     if (!closing) return { kind: 'no-ride' };
-    const nowMs = clock.now();
-    const stopped = stopRide(ride, nowMs);
     const isKept = closing.written().pointCount + closing.unwritten().length >= MIN_POINTS_TO_SAVE;
+    // Fixes go on arriving meanwhile, and must neither join the ride nor reopen its track.
+    ride = pauseRide(ride, clock.now());
+    log = null;
     try {
-      await (isKept ? closing.save(readRide(stopped, rules(), nowMs).totals) : closing.discard());
+      await (isKept ? closing.save() : closing.discard());
     } catch {
-      await enter(pauseRide(ride, nowMs));
+      log = closing;
+      await enter(ride);
       return { kind: 'not-saved' };
     }
-    log = null;
-    await enter(stopped, { isRecovered: false, isWriteFailing: false });
+    await enter(stopRide(ride, clock.now()), {
+      startedAt: null,
+      isRecovered: false,
+      isWriteFailing: false,
+    });
     changes.announce('tracks', 'calories');
     if (isKept) return { kind: 'saved', track: closing.written() };
     feed.clear();
@@ -155,12 +170,12 @@ export function createRecorder(needs: Needs): Recorder {
     if (!found) return;
     const { lastStoredEpochMs } = found;
     ride = found.ride;
-    log = openRideLog(database, found.track);
+    log = openRideLog(database, found.track, standing);
     restored = { atEpochMs: clock.now(), lastStoredEpochMs, hasCarriedOn: false };
     const heardAtMs = clockTimeOf(ride, { epochMs: lastStoredEpochMs }, clock.now());
     if (ride.phase === 'recording') silence.expectFrom(heardAtMs);
     feed.suspend();
-    publish();
+    publish({ startedAt: found.track.startedAt });
   }
 
   async function meetRider(): Promise<void> {
@@ -179,7 +194,7 @@ export function createRecorder(needs: Needs): Recorder {
     observe: feed.observe,
     restore: () => enqueue(restore),
     meetRider: () => enqueue(meetRider),
-    take: (fixes) => enqueue(() => take(fixes)),
+    take,
     start: () => enqueue(start),
     pause: () => enqueue(() => enter(pauseRide(ride, clock.now()))),
     resume: () => enqueue(() => enter(resumeRide(ride, clock.now()), { isRecovered: false })),

@@ -10,6 +10,7 @@ import {
   type Track,
 } from '../../domain/track';
 import { newId } from '../../lib/ids';
+import { createQueue } from '../../lib/queue';
 import { addBurns } from '../db/calorieRecords';
 import type { Database } from '../db/database';
 import { deleteCheckpoint, putCheckpoint } from '../db/rideCheckpoints';
@@ -20,15 +21,25 @@ import type { Sql } from '../ports/sql';
 /** A backlog is retried each time it grows by this share, so a full disk costs the same each fix. */
 const RETRY_GROWTH = 0.01;
 
-/** The stored side of one open ride. What a failed write leaves over goes into the next one. */
+/** The ride as of the last step that was added. */
+export interface Standing {
+  state: 'recording' | 'paused';
+  totals: Totals;
+  checkpoint: string;
+}
+
+/**
+ * The stored side of one open ride. Steps may be added while a write is under way, and what a slow
+ * or failed write leaves over goes into the next one.
+ */
 export interface RideLog {
   /** The track as last written. */
   written(): Track;
   unwritten(): readonly RidePoint[];
   add(step: RideStep): void;
   isWriteDue(): boolean;
-  commit(state: 'recording' | 'paused', totals: Totals, checkpoint: string): Promise<void>;
-  save(totals: Totals): Promise<void>;
+  commit(): Promise<void>;
+  save(): Promise<void>;
   discard(): Promise<void>;
 }
 
@@ -47,27 +58,29 @@ export function newRideTrack(startedAt: Date): Track {
   };
 }
 
-export function openRideLog(database: Database, opened: Track): RideLog {
+export function openRideLog(database: Database, opened: Track, standing: () => Standing): RideLog {
+  const enqueue = createQueue();
+  const points: RidePoint[] = [];
+  const burns: CalorieBurn[] = [];
   let written = opened;
-  let points: RidePoint[] = [];
-  let burns: CalorieBurn[] = [];
   let triedPoints = 0;
 
-  async function write(
-    changes: Partial<Track>,
-    finish: (sql: Sql, track: Track) => Promise<void>,
-  ): Promise<void> {
-    const track = { ...written, ...changes, pointCount: written.pointCount + points.length };
+  async function write(isLast: boolean): Promise<void> {
+    // Taken in one go, so that the totals are always those of the points stored with them.
+    const { state, totals, checkpoint } = standing();
+    const [newPoints, newBurns] = [[...points], [...burns]];
+    const track = { ...written, ...totals, state, pointCount: written.pointCount + points.length };
     triedPoints = points.length;
-    await database.write(async (sql) => {
+    written = await database.write(async (sql) => {
       await putTrack(sql, track);
-      await insertPoints(sql, track.id, written.pointCount, points);
-      await addBurns(sql, track.id, burns);
-      await finish(sql, track);
+      await insertPoints(sql, track.id, written.pointCount, newPoints);
+      await addBurns(sql, track.id, newBurns);
+      if (isLast) return closeTrack(sql, track);
+      await putCheckpoint(sql, track.id, checkpoint);
+      return track;
     });
-    written = track;
-    points = [];
-    burns = [];
+    points.splice(0, newPoints.length);
+    burns.splice(0, newBurns.length);
     triedPoints = 0;
   }
 
@@ -79,17 +92,23 @@ export function openRideLog(database: Database, opened: Track): RideLog {
       burns.push(...step.burns);
     },
     isWriteDue: () => points.length >= Math.floor(triedPoints * (1 + RETRY_GROWTH)),
-    commit: (state, totals, checkpoint) =>
-      write({ ...totals, state }, (sql, { id }) => putCheckpoint(sql, id, checkpoint)),
-    save: (totals) => write({ ...totals, state: 'saved' }, closeTrack),
-    discard: () => database.write((sql) => deleteTrack(sql, written.id)),
+    commit: () => enqueue(() => write(false)),
+    save: () => enqueue(() => write(true)),
+    discard: () => enqueue(() => database.write((sql) => deleteTrack(sql, written.id))),
   };
 }
 
-async function closeTrack(sql: Sql, track: Track): Promise<void> {
+async function closeTrack(sql: Sql, track: Track): Promise<Track> {
   const sample = await samplePoints(sql, track, OUTLINE_POINTS);
   // The last point's time, because a recovered ride may be saved days after it ended.
   const endedAt = new Date(sample.at(-1)?.epochMs ?? track.startedAt).toISOString();
-  await putTrack(sql, { ...track, endedAt, outline: outlineOf(splitBySegment(sample)) });
+  const saved: Track = {
+    ...track,
+    state: 'saved',
+    endedAt,
+    outline: outlineOf(splitBySegment(sample)),
+  };
+  await putTrack(sql, saved);
   await deleteCheckpoint(sql, track.id);
+  return saved;
 }

@@ -20,7 +20,7 @@ export type StopOutcome =
   | { kind: 'not-saved' }
   | { kind: 'no-ride' };
 
-/** Commands and batches wait in one queue, and one that does not fit the phase does nothing. */
+/** Commands wait in one queue, and one that does not fit the phase does nothing. */
 export interface Recorder {
   live: StoreApi<LiveState>;
   observe(observer: RideObserver): void;
@@ -28,6 +28,7 @@ export interface Recorder {
   restore(): Promise<void>;
   /** The rider has opened the app: offers a restored ride, and brings observers up to date. */
   meetRider(): Promise<void>;
+  /** Shows the fixes at once, and resolves when they are stored. */
   take(fixes: readonly Fix[]): Promise<void>;
   start(): Promise<void>;
   pause(): Promise<void>;

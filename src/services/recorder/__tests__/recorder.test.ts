@@ -162,9 +162,9 @@ test('repeated commands that race a batch do no harm', async () => {
     recorder.pause(),
     recorder.stop(),
     recorder.stop(),
-    recorder.take(fixes.slice(40)),
     recorder.resume(),
   ]);
+  await deliverLive(phone, fixes.slice(40));
   expect([first.kind, second.kind]).toEqual(['saved', 'no-ride']);
   const ride = await stored(phone);
   expectConsistent(ride);
@@ -227,4 +227,58 @@ test('a kill at any of 200 moments loses no committed point and counts nothing t
 
   await fc.assert(survives, { seed: 2027, numRuns: 200 });
   expect(killsInTransaction).toBeGreaterThan(100);
+});
+
+test('the figures stay live behind a slow write, and fixes during a save do not reopen the ride', async () => {
+  const { phone, recorder } = await startRide();
+  let release = () => {};
+  const held = new Promise<void>((resolve) => (release = resolve));
+  phone.beforeStatement = () => held;
+  const deliver = (fixes: Fix[]) =>
+    fixes.map((fix) => {
+      jest.setSystemTime(fix.epochMs);
+      return recorder.take([fix]);
+    });
+
+  const before = deliver(variedFixes().slice(0, 20));
+  expect(recorder.live.getState()).toMatchObject({ gps: 'good', speed: { value: 15 / 3.6 } });
+  const stopping = recorder.stop();
+  await jest.advanceTimersByTimeAsync(0);
+  const after = deliver(variedFixes().slice(20));
+  release();
+  await Promise.all([...before, stopping, ...after]);
+
+  const saved = await stored(phone);
+  expectConsistent(saved);
+  expect(saved.track).toMatchObject({ state: 'saved', pointCount: 20, elapsedTimeS: 20 });
+});
+
+test('a drawing that throws costs no point', async () => {
+  const { phone, recorder } = await startRide();
+  recorder.observe({
+    clear() {},
+    add() {
+      throw new Error('Broken drawing');
+    },
+  });
+  jest.setSystemTime(START + 80_000);
+  await expect(phone.deliver(variedFixes())).rejects.toThrow('Broken drawing');
+  await jest.advanceTimersByTimeAsync(0);
+  expect((await stored(phone)).points).toHaveLength(80);
+});
+
+test('an open ride whose checkpoint was dropped resumes from its totals, in a new segment', async () => {
+  const { phone } = await startRide();
+  await deliverLive(phone, variedFixes().slice(0, 40));
+  const { track } = await stored(phone);
+  await phone.sql.exec('DELETE FROM ride_checkpoints');
+
+  const { recorder } = await launch(phone);
+  await recorder.meetRider();
+  expect(track).toMatchObject(recorder.live.getState().totals);
+  await recorder.resume();
+  await deliverLive(phone, variedFixes().slice(40));
+  const resumed = await stored(phone);
+  expectConsistent(resumed);
+  expect(resumed.points.map(({ segment }) => segment).indexOf(1)).toBe(40);
 });
