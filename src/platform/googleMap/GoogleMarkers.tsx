@@ -40,7 +40,8 @@ function ViewMarker(props: MapMarkerProps): ReactNode {
     const timer = setTimeout(() => setIsSettled(true), VIEW_SETTLES_MS);
     return () => clearTimeout(timer);
   }, []);
-  return <Marker {...props} tracksViewChanges={!isSettled} />;
+  // iOS centres the map on any marker that can be tapped.
+  return <Marker {...props} tappable={Boolean(props.onPress)} tracksViewChanges={!isSettled} />;
 }
 
 interface PictureProps extends Omit<MapMarkerProps, 'coordinate'> {

@@ -57,11 +57,7 @@ export function GoogleSurface(props: Props): ReactNode {
         showsIndoors={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onMapReady={() => {
-          props.onReady();
-          // Android builds its map anew when the pane comes back, with the camera that it left.
-          order(move);
-        }}
+        onMapReady={props.onReady}
         onRegionChangeStart={onMoveStart}
         onRegionChange={onMove}
         onRegionChangeComplete={onMoveEnd}

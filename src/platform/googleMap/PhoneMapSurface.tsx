@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -11,9 +12,12 @@ const PATIENCE_MS = 4000;
 
 /** Google's map where it works, and the plain one where it does not. */
 export function PhoneMapSurface(props: SurfaceProps): ReactNode {
+  const isFocused = useIsFocused();
   const plain = <PlainSurface {...props} />;
   // Without a key, Android crashes as soon as the view is mounted.
   if (!Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Platform.OS]) return plain;
+  // Android detaches a covered screen, and would rebuild its map with each line's first points.
+  if (Platform.OS === 'android' && !isFocused) return null;
   return (
     <ErrorBoundary fallback={plain}>
       <GoogleOnceReady {...props} />

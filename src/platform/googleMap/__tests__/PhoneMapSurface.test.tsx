@@ -6,7 +6,7 @@ import {
   openMap,
   riderOffCentreDp,
 } from '../../../../__integration__/support/mapPane';
-import { tap, wait } from '../../../../__integration__/support/openApp';
+import { showPane, tap, wait } from '../../../../__integration__/support/openApp';
 import { dragged, zoomedAbout, type Camera } from '../../../domain/map/camera';
 import { THEMES } from '../../../theme/tokens';
 import { fromGoogleCamera, toGoogleCamera } from '../convert';
@@ -141,13 +141,16 @@ test('padding waits for the map, keeps the logo above the cards, and re-places t
   expect(google().orders.at(-1)).toEqual({ center: expect.anything(), heading: 0, zoom: 3 });
 });
 
-test('a map that Android has rebuilt with an old camera is put right', async () => {
+test('Android gets a fresh view, on the rider and at their zoom, on coming back to the pane', async () => {
   const app = await openGoogleMap();
-  const old = google().camera;
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const first = google();
   await tap('Zoom in');
-  await app.ride(SECOND);
-  google().camera = old;
+  await showPane('Computer');
+  await app.ride({ seconds: 30, kmh: 20 });
+  await showPane('Map');
   await act(async () => google().becomeReady());
+  expect(google()).not.toBe(first);
   expect([riderOffCentreDp(app, camera()), camera().zoom]).toEqual([0, 17]);
 });
 
