@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BarChart } from 'react-native-gifted-charts';
+import { storeRoute } from '../dev/rig/storeRoute';
 import type { TestPhone } from '../dev/rig/testPhone';
 import { inTimeZone } from '../dev/rig/timeZone';
 import { layOut, openApp, settle, showPane, tap, wait } from './support/openApp';
@@ -192,6 +193,26 @@ describe('the text file', () => {
     await tap('Save to a folder');
     expect(app.phone.files.saveCopy).toHaveBeenCalledWith('calories.txt', 'text/plain');
     expect(screen.getByText('Calorie text saved')).toBeOnTheScreen();
+  });
+
+  test('a share sheet that does not open is not blamed on storage', async () => {
+    const { phone } = await openWithHistory();
+    phone.files.share = () => Promise.reject(new Error('Another share is in progress'));
+    await tap('Export calorie text');
+    expect(screen.getByText('The share sheet did not open')).toBeOnTheScreen();
+  });
+
+  test('it is left alone by an import of nothing new, and by deleting a route', async () => {
+    const { phone, services } = await openWithHistory();
+    const draft = jest.spyOn(phone.files, 'draft');
+    await importLines(phone, HISTORY);
+    const route = await storeRoute(services.database, 'River loop', []);
+    await act(() => services.tracks.remove(route.id));
+    await settle();
+    expect(draft).not.toHaveBeenCalled();
+
+    await importLines(phone, [`${localHour(5, 1, 8)},90.00,ride-e`]);
+    expect(draft).toHaveBeenCalledTimes(1);
   });
 
   test('it comes back at launch if it has gone', async () => {

@@ -307,3 +307,12 @@ describe('in the middle of a search', () => {
     listen.mockRestore();
   });
 });
+
+test('a result a few metres from a POI of the same name is known to be saved', async () => {
+  const { addPoi, submit } = await openSearch();
+  await addPoi('Mill Cafe', 5010);
+  await submit('mill', [CAFE]);
+  await tap(/^Mill Café, 12 Weir Lane/);
+  expect(screen.getByText('Saved')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Save as POI' })).toBeNull();
+});

@@ -3,7 +3,7 @@ import { SectionList } from 'react-native';
 import { gpxText } from '../dev/rig/gpxText';
 import { createTestPhone } from '../dev/rig/testPhone';
 import { createTestRider } from '../dev/rig/testRider';
-import { NO_TOTALS, type Track } from '../src/domain/track';
+import { newTrack, type Track } from '../src/domain/track';
 import { putTrack } from '../src/services/db/tracks';
 import { layOut, openApp, settle, showPane, tap, wait } from './support/openApp';
 
@@ -38,20 +38,19 @@ async function openRecordedRide(app: App) {
 
 async function openWithRides(starts: Date[]) {
   const app = await openApp();
-  const rides = starts.map((start, index): Track => ({
-    ...NO_TOTALS,
-    id: `ride-${index}`,
-    name: `Ride ${index}`,
-    source: 'recorded',
-    state: 'saved',
-    startedAt: start.toISOString(),
-    endedAt: start.toISOString(),
-    distanceM: 24_510,
-    elapsedTimeS: 4092,
-    pointCount: 2,
-    outline: [],
-    contentHash: null,
-  }));
+  const rides = starts.map((start, index) =>
+    newTrack({
+      id: `ride-${index}`,
+      name: `Ride ${index}`,
+      source: 'recorded',
+      state: 'saved',
+      startedAt: start.toISOString(),
+      endedAt: start.toISOString(),
+      distanceM: 24_510,
+      elapsedTimeS: 4092,
+      pointCount: 2,
+    }),
+  );
   for (const ride of rides) await putTrack(app.phone.sql, ride);
   return app;
 }
@@ -167,6 +166,23 @@ describe('importing', () => {
     await importText(app, planned('First'));
     expect(screen.getByText('Already imported')).toBeOnTheScreen();
     expect(row(/^First/)).toHaveTextContent(/Following/);
+  });
+
+  it('offers a route by its present name, and no longer once it is deleted', async () => {
+    const app = await openApp();
+    const { recorder, tracks } = app.services;
+    await act(recorder.start);
+    await importText(app, planned('First'));
+    await importText(app, planned('Second'));
+    const offeredId = tracks.routeOffer.getState().trackId!;
+
+    await act(() => tracks.rename(offeredId, 'Short cut'));
+    await settle();
+    expect(screen.getByText('The red line would become “Short cut”.')).toBeOnTheScreen();
+
+    await act(() => tracks.remove(offeredId));
+    await settle();
+    expect(screen.queryByText('Change your route?')).toBeNull();
   });
 });
 

@@ -1,4 +1,4 @@
-import { NO_TOTALS, type Track, type TrackPoint } from '../../src/domain/track';
+import { newTrack, type Track, type TrackPoint } from '../../src/domain/track';
 import type { Database } from '../../src/services/db/database';
 import { insertPoints } from '../../src/services/db/trackPoints';
 import { putTrack } from '../../src/services/db/tracks';
@@ -9,18 +9,14 @@ export async function storeRoute(
   name: string,
   points: readonly TrackPoint[],
 ): Promise<Track> {
-  const track: Track = {
-    ...NO_TOTALS,
+  const track = newTrack({
     id: name,
     name,
     source: 'imported',
     state: 'saved',
     startedAt: new Date().toISOString(),
-    endedAt: null,
     pointCount: points.length,
-    outline: [],
-    contentHash: null,
-  };
+  });
   await database.write(async (sql) => {
     await putTrack(sql, track);
     await insertPoints(sql, track.id, 0, points);

@@ -8,14 +8,6 @@ export interface Poi extends LatLon {
   createdAt: string;
 }
 
-export const MAX_POI_NAME_LENGTH = 80;
-
-/** One line of bounded length. Empty when the text holds no name. */
-export function tidyPoiName(text: string): string {
-  const line = text.replace(/[\s\u0000-\u001f\u200b]+/g, ' ').trim();
-  return [...line].slice(0, MAX_POI_NAME_LENGTH).join('').trimEnd();
-}
-
 /** "POI n", one above the highest number in use. */
 export function nextPoiName(pois: readonly Pick<Poi, 'name'>[]): string {
   const inUse = new Set(pois.map(({ name }) => Number(/^POI (\d+)$/i.exec(name)?.[1] ?? 0)));

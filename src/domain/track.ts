@@ -37,6 +37,19 @@ export interface Track extends Totals {
   contentHash: string | null;
 }
 
+type TrackIdentity = Pick<Track, 'id' | 'name' | 'source' | 'state' | 'startedAt'>;
+
+/** A track with no points and no totals, except as given. */
+export function newTrack(fields: TrackIdentity & Partial<Track>): Track {
+  return { ...NO_TOTALS, endedAt: null, pointCount: 0, outline: [], contentHash: null, ...fields };
+}
+
+export interface RideSums {
+  rideCount: number;
+  distanceM: number;
+  elapsedTimeS: number;
+}
+
 export interface TrackPoint extends LatLon {
   /** Nothing is counted or drawn between points of different segments. */
   segment: number;

@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import type { Units } from '../domain/settings';
 import { KG_PER_POUND, SCALES, type Dimension } from './units';
 
@@ -9,6 +10,8 @@ export interface Quantity {
 }
 
 export const DASH = '—';
+
+export const WAITING_FOR_GPS = 'Waiting for GPS';
 
 const NO_READING = 'no reading';
 
@@ -41,7 +44,7 @@ export function durationOf(totalS: number | null): Quantity {
   if (totalS === null) return { value: DASH, unit: '', spoken: NO_READING };
   // Sums of fractions of a second can fall a hair short of the whole second that they make.
   const wholeS = Math.floor(totalS + 1e-6);
-  const hours = Math.floor(wholeS / 3600);
+  const hours = Math.floor(wholeS / secondsInHour);
   const minutes = Math.floor(wholeS / 60) % 60;
   const seconds = wholeS % 60;
   const spoken = `${countOf(minutes, 'minute')} ${countOf(seconds, 'second')}`;

@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import type { Units } from '../domain/settings';
 
 /** How an SI value is shown in one system of units. */
@@ -18,7 +19,7 @@ export const SCALES: Record<Dimension, Record<Units, Scale>> = {
   speed: {
     metric: { perSi: 3.6, unit: 'km/h', spokenUnit: 'kilometres per hour', decimals: 1 },
     imperial: {
-      perSi: 3600 / METRES_PER_MILE,
+      perSi: secondsInHour / METRES_PER_MILE,
       unit: 'mph',
       spokenUnit: 'miles per hour',
       decimals: 1,

@@ -58,10 +58,10 @@ const NIGHT_COLORS: Record<ColorName, string> = {
 };
 
 export const METRICS = {
-  space: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 },
+  space: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 },
   radius: { control: 8, card: 12, sheet: 16, hero: 24, round: 999 },
   size: { badge: 36, target: 48, button: 52, row: 56, mainControl: 88 },
-  fontSize: { display: 34, title: 22, heading: 18, body: 16, label: 14, caption: 12 },
+  fontSize: { title: 22, heading: 18, body: 16, label: 14, caption: 12 },
   fontFamily: { regular: 'Inter_400Regular', medium: 'Inter_500Medium' },
   motionMs: 180,
 } as const;

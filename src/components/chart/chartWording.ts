@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import type { ChartPoint } from '../../domain/chart/peakSummary';
 import type { Units } from '../../domain/settings';
 import { durationOf, quantityOf, twoDigits, withUnit, type Quantity } from '../../lib/format';
@@ -10,7 +11,7 @@ const TITLES = { speed: 'Speed chart', elevation: 'Elevation chart' };
 export function timeTickLabel(atS: number, stepS: number): string {
   if (atS === 0) return '0';
   if (stepS < 60) return `${atS} s`;
-  const hours = Math.floor(atS / 3600);
+  const hours = Math.floor(atS / secondsInHour);
   const minutes = (atS / 60) % 60;
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${twoDigits(minutes)}`;

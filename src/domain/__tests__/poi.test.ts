@@ -1,4 +1,5 @@
-import { nextPoiName, tidyPoiName } from '../poi';
+import { MAX_POI_NAME_LENGTH, tidyName } from '../names';
+import { nextPoiName } from '../poi';
 
 test.each([
   [[], 'POI 1'],
@@ -10,6 +11,6 @@ test.each([
 });
 
 test('a name becomes one line of at most 80 whole characters', () => {
-  expect(tidyPoiName('  Old\n\tMill\u0000 ')).toBe('Old Mill');
-  expect(tidyPoiName(`a${'🚲'.repeat(100)}`)).toBe(`a${'🚲'.repeat(79)}`);
+  expect(tidyName('  Old\n\tMill\u0000 ', MAX_POI_NAME_LENGTH)).toBe('Old Mill');
+  expect(tidyName(`a${'🚲'.repeat(100)}`, MAX_POI_NAME_LENGTH)).toBe(`a${'🚲'.repeat(79)}`);
 });

@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
+import { accept, refuse, type Parsed } from '../parsed';
 
-/** A cell's value, or the rest of a sentence that begins with the cell and says what is wrong. */
-export type CellReading<Value> = { kind: 'read'; value: Value } | { kind: 'refused'; why: string };
+// Each refusal here is the rest of a sentence that begins with the cell.
 
 export type DecimalMark = '.' | ',';
 
@@ -28,17 +28,13 @@ const MAX_ID_LENGTH = 200;
 const UNSAFE_IN_ID = /[;\u0000-\u001f\ufffd]/;
 const FORMULA_GUARD = /^'(?=[=+\-@])/;
 
-function refuse(why: string): CellReading<never> {
-  return { kind: 'refused', why };
-}
-
 /** True of a damaged or ambiguous date too, so that its line is never taken for a title. */
 export function looksLikeHour(cell: string): boolean {
   return YEAR_FIRST.test(cell) || /^\d+[-/.]\d+[-/.]\d/.test(cell);
 }
 
 /** Gives the one spelling of the instant that is stored, so that duplicates compare equal. */
-export function readHourStart(cell: string): CellReading<string> {
+export function readHourStart(cell: string): Parsed<string> {
   const [, year, month, day, hour, minutesOn, utc, offset] = YEAR_FIRST.exec(cell) ?? [];
   if (!hour) {
     const fault = YEAR_LAST.test(cell) ? 'is an ambiguous date' : 'is not a date and time';
@@ -50,7 +46,7 @@ export function readHourStart(cell: string): CellReading<string> {
   const instant = parseISO(`${year}-${month}-${day}T${time}`);
   const isReal = instant.getUTCFullYear() >= FIRST_YEAR && instant.getUTCFullYear() <= LAST_YEAR;
   if (!isReal) return refuse(`is not a possible date. ${EXAMPLE_HOUR}`);
-  return { kind: 'read', value: instant.toISOString() };
+  return accept(instant.toISOString());
 }
 
 /** The mark of a number that can only be a fraction. */
@@ -59,20 +55,18 @@ export function decimalMarkOf(cell: string): DecimalMark | null {
   return cell.includes(',') ? ',' : '.';
 }
 
-export function readKcal(cell: string, decimalMark: DecimalMark | null): CellReading<number> {
+export function readKcal(cell: string, decimalMark: DecimalMark | null): Parsed<number> {
   const doubtfulMark = EITHER_WAY.exec(cell)?.[1];
   if (doubtfulMark && doubtfulMark !== decimalMark) {
     return refuse('is an ambiguous number. Use two decimals and no thousands mark.');
   }
   const plain = cell.replace(SURE_GROUPING, '$1');
   const kcal = PLAIN_NUMBER.test(plain) ? Number(plain.replace(',', '.')) : NaN;
-  return kcal <= MAX_KCAL
-    ? { kind: 'read', value: kcal }
-    : refuse(`is not a number of kcal from 0 to ${MAX_KCAL}.`);
+  return kcal <= MAX_KCAL ? accept(kcal) : refuse(`is not a number of kcal from 0 to ${MAX_KCAL}.`);
 }
 
-export function readTrackId(cell: string): CellReading<string> {
+export function readTrackId(cell: string): Parsed<string> {
   if (cell.length > MAX_ID_LENGTH || UNSAFE_IN_ID.test(cell)) return refuse('is not a track id.');
   // An id that would act as a formula was written behind an apostrophe.
-  return { kind: 'read', value: cell.replace(FORMULA_GUARD, '') };
+  return accept(cell.replace(FORMULA_GUARD, ''));
 }

@@ -1,3 +1,4 @@
+import { refuse, type Refusal } from '../parsed';
 import { looksLikeHour, readHourStart, readKcal, readTrackId, type DecimalMark } from './cells';
 import type { CalorieRecord } from './record';
 
@@ -5,7 +6,7 @@ export type RowReading =
   | { kind: 'record'; record: CalorieRecord }
   /** A blank row, a title, a header, a comment or a total. */
   | { kind: 'passed-over' }
-  | { kind: 'refused'; reason: string };
+  | Refusal;
 
 /** Where each field is in a row, and how many cells the row may fill. */
 type Columns = Record<keyof CalorieRecord | 'width', number>;
@@ -76,24 +77,24 @@ function readRecord(
   const kcalCell = cells[columns.kcal];
   const idCell = cells[columns.trackId];
   if (!hourCell || !kcalCell || !idCell) {
-    return refuse(cells.join(), 'needs an hourStart, a kcal and a trackId.');
+    return refuseQuoting(cells.join(), 'needs an hourStart, a kcal and a trackId.');
   }
   if (cells.length > columns.width) {
-    return refuse(cells.join(), `has ${cells.length} values, where ${columns.width} belong.`);
+    return refuseQuoting(
+      cells.join(),
+      `has ${cells.length} values, where ${columns.width} belong.`,
+    );
   }
   const hour = readHourStart(hourCell);
-  if (hour.kind === 'refused') return refuse(hourCell, hour.why);
+  if (hour.kind === 'refused') return refuseQuoting(hourCell, hour.reason);
   const kcal = readKcal(kcalCell, decimalMark);
-  if (kcal.kind === 'refused') return refuse(kcalCell, kcal.why);
+  if (kcal.kind === 'refused') return refuseQuoting(kcalCell, kcal.reason);
   const id = readTrackId(idCell);
-  if (id.kind === 'refused') return refuse(idCell, id.why);
+  if (id.kind === 'refused') return refuseQuoting(idCell, id.reason);
   return { kind: 'record', record: { hourStart: hour.value, kcal: kcal.value, trackId: id.value } };
 }
 
-function refuse(text: string, why: string): RowReading {
+function refuseQuoting(text: string, reason: string): Refusal {
   const start = text.slice(0, MAX_QUOTED_LENGTH).replace(/\s+/g, ' ');
-  return {
-    kind: 'refused',
-    reason: `“${start}${text.length > MAX_QUOTED_LENGTH ? '…' : ''}” ${why}`,
-  };
+  return refuse(`“${start}${text.length > MAX_QUOTED_LENGTH ? '…' : ''}” ${reason}`);
 }

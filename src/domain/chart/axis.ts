@@ -1,14 +1,13 @@
+import { secondsInHour } from 'date-fns/constants';
 import type { Range } from '../numbers';
 
 export interface Axis extends Range {
-  step: number;
   ticks: number[];
 }
 
 /** Data on both sides of zero needs a section for each. */
 const MIN_SECTIONS = 2;
 
-const HOUR_S = 3600;
 const CLOCK_STEPS_S = [15, 30, 60, 120, 300, 600, 900, 1800];
 
 /** The smallest of 1, 2 or 5 times a power of ten that is at least `least`. */
@@ -21,7 +20,7 @@ export function roundStep(least: number): number {
 export function clockStepS(leastS: number): number {
   return (
     CLOCK_STEPS_S.find((stepS) => stepS >= leastS) ??
-    HOUR_S * roundStep(Math.max(1, leastS / HOUR_S))
+    secondsInHour * roundStep(Math.max(1, leastS / secondsInHour))
   );
 }
 
@@ -39,7 +38,7 @@ export function roundAxis(data: Range, maxSections: number): Axis {
     const min = Math.floor(data.min / step) * step;
     const max = Math.max(Math.ceil(data.max / step) * step, min + step);
     if (max - min > sections * step) continue;
-    return { min, max, step, ticks: ticksWithin({ min, max }, step) };
+    return { min, max, ticks: ticksWithin({ min, max }, step) };
   }
 }
 

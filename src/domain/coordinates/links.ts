@@ -42,7 +42,7 @@ function typedInto(part: RegExp): Reader {
     });
 }
 
-const readQuery = typedInto(/[?&](?:q|query|where1|coordinate|pin|marker)=([^&#]*)/g);
+const readSearchParameter = typedInto(/[?&](?:q|query|where1|coordinate|pin|marker)=([^&#]*)/g);
 
 /** The end of a route is its pin. The middle of its view is nowhere in particular. */
 const DIRECTIONS = /\/dir(?:ections)?\b|[?&](?:daddr|destination)=/;
@@ -62,7 +62,7 @@ const LABELLED = [parameters('mlat', 'mlon'), parameters('lat|latitude', 'lon|ln
 const USUAL = [
   latThenLon('^.*!3d%!4d%'),
   typedInto(/\/(?:place|search)\/([^/?]*)/g),
-  readQuery,
+  readSearchParameter,
   latThenLon('(?:navigation:q=|[?&]to=ll\\.|/l/)%,%'),
   latThenLon('[?&]sp=point\\.%_%'),
   ...LABELLED,
@@ -113,7 +113,7 @@ function readGeoUri(uri: string): LatLon | null {
   if (/;crs=(?!wgs84\b)/.test(uri)) return null;
   const at = readGeoPath(uri);
   const isPlaceholder = at?.lat === 0 && at.lon === 0 && /[?&]q=/.test(uri);
-  return readQuery(uri) ?? (isPlaceholder ? null : at);
+  return readSearchParameter(uri) ?? (isPlaceholder ? null : at);
 }
 
 function unescaped(escapes: string): string {

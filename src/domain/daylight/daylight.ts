@@ -1,7 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { getTimes } from 'suncalc';
 import type { LatLon } from '../geo';
-
-const DAY_MS = 86_400_000;
 
 export interface Daylight {
   isDay: boolean;
@@ -12,7 +11,7 @@ export interface Daylight {
 /** Works in solar days, so the phone's time zone plays no part. */
 export function daylightAt({ lat, lon }: LatLon, epochMs: number): Daylight {
   const today = getTimes(new Date(epochMs), lat, lon);
-  const tomorrow = getTimes(new Date(epochMs + DAY_MS), lat, lon);
+  const tomorrow = getTimes(new Date(epochMs + millisecondsInDay), lat, lon);
   for (const { sunrise, sunset } of [today, tomorrow]) {
     if (sunrise && +sunrise > epochMs) return { isDay: false, changeEpochMs: +sunrise };
     if (sunset && +sunset > epochMs) return { isDay: true, changeEpochMs: +sunset };

@@ -1,5 +1,5 @@
+import { MAX_TRACK_NAME_LENGTH, tidyName } from '../names';
 import type { TrackPoint, Waypoint } from '../track';
-import { tidyName } from '../trackName';
 import { ELEVATIONS_M, LATITUDES, LONGITUDES, readEpochMs, readNumber } from './values';
 import { createXmlStream, type XmlAttributes } from './xmlStream';
 
@@ -52,12 +52,13 @@ export function createGpxReader(): GpxReader {
       if (!point) return;
       if (name === 'ele') point.altM ??= readNumber(text, ELEVATIONS_M);
       else if (name === 'time') point.epochMs ??= readEpochMs(text);
-      else if (name === 'name' && parent === 'wpt') addWaypoint(point, tidyName(text));
+      else if (name === 'name' && parent === 'wpt')
+        addWaypoint(point, tidyName(text, MAX_TRACK_NAME_LENGTH));
     } else if (POINT_KINDS.includes(name)) {
       if (point) addToLine(point, name);
       point = null;
     } else if (name === 'name') {
-      addName(parent === 'metadata' ? 'gpx' : parent, tidyName(text));
+      addName(parent === 'metadata' ? 'gpx' : parent, tidyName(text, MAX_TRACK_NAME_LENGTH));
     } else if (name === 'trkseg' || name === 'trk' || name === 'rte') {
       isSegmentOver = lineKind !== 'wpt';
     }

@@ -22,7 +22,7 @@ export interface Stroke {
   zoomChange: number;
 }
 
-interface Rider extends LatLon {
+interface RiderOnMap extends LatLon {
   headingDeg: number | null;
 }
 
@@ -33,7 +33,7 @@ export interface Tracking {
   isHeld: boolean;
   /** False while the map shows the whole world, for want of anywhere better. */
   isPlaced: boolean;
-  rider: Rider | null;
+  rider: RiderOnMap | null;
   /** The rider's own zoom, kept while the app shows something at another. */
   zoomToRestore: number | null;
   /** The latest order to the camera. A new object is a new order. */
@@ -41,9 +41,9 @@ export interface Tracking {
 }
 
 export type TrackingEvent =
-  | { kind: 'fix'; rider: Rider }
+  | { kind: 'fix'; rider: RiderOnMap }
   /** The map has come into view. */
-  | { kind: 'return'; rider: Rider | null }
+  | { kind: 'return'; rider: RiderOnMap | null }
   | { kind: 'grab' }
   | { kind: 'release'; camera: Camera; strokes: readonly Stroke[] }
   | { kind: 'switch'; isOn: boolean }
@@ -105,7 +105,7 @@ function isPan(strokes: readonly Stroke[]): boolean {
 }
 
 /** Even with tracking off, the very first fix is better to look at than the whole world. */
-function followedRider({ isOn, isPlaced, rider }: Tracking): Rider | null {
+function followedRider({ isOn, isPlaced, rider }: Tracking): RiderOnMap | null {
   return isOn || !isPlaced ? rider : null;
 }
 

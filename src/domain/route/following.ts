@@ -20,8 +20,8 @@ export interface Moment {
 }
 
 export interface RouteProgress {
-  /** Along the route to its end. Null when no route is followed. */
-  leftM: number | null;
+  /** Along the route to its end. */
+  leftM: number;
   /** How far the route is. Null unless the off-route notice is up. */
   offRouteM: number | null;
   /** How far the route is, for a rider who has yet to reach it. */

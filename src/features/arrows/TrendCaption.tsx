@@ -19,7 +19,7 @@ export const TrendCaption = memo(function TrendCaption({
   const units = useSetting('units');
   const windowS = useSetting('thresholdWindowS');
   const { lead, rest, arrow } = useLive((live) => ({
-    ...explainTrend(measure, live[measure], units, windowS),
+    ...explainTrend(measure, live, units, windowS),
     arrow: live[measure].arrow,
   }));
   return (

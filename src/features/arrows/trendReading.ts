@@ -1,6 +1,7 @@
+import { ARROW_MARGINS } from '../../domain/ride/arrows';
 import type { Arrow, Measure, Trend } from '../../domain/ride/types';
 import type { Units } from '../../domain/settings';
-import { quantityOf, withUnit, type Quantity } from '../../lib/format';
+import { quantityOf, WAITING_FOR_GPS, withUnit, type Quantity } from '../../lib/format';
 
 export type ArrowShape = Arrow | 'none';
 
@@ -32,19 +33,29 @@ export function readTrend(measure: Measure, { value, arrow }: Trend, units: Unit
 
 export function explainTrend(
   measure: Measure,
-  { value, threshold, arrow }: Trend,
+  trends: Record<Measure, Trend>,
   units: Units,
   windowS: number,
 ): TrendExplanation {
+  const { value, threshold, arrow } = trends[measure];
   const words = WORDS[measure];
-  if (value === null) return { lead: '', rest: 'Waiting for GPS' };
-  if (measure === 'speed' && value === 0) return { lead: '', rest: 'Standing still' };
-  if (threshold === null) return { lead: '', rest: 'Finding the trend' };
-  const lead = value - threshold;
-  // While a change waits to be confirmed, the arrow can briefly point against the figures.
-  if (arrow !== (lead > 0 ? 'up' : 'down')) {
-    return { lead: '', rest: `${words.flat} over the last ${windowS} s` };
-  }
-  const amount = withUnit(quantityOf(measure, Math.abs(lead), units));
-  return { lead: `${amount} ${words[arrow]}`, rest: ` ${words.link} last ${windowS} s` };
+  if (value === null) return uncoloured(WAITING_FOR_GPS);
+  if (trends.speed.value === 0) return uncoloured('Standing still');
+  if (threshold === null) return uncoloured('Finding the trend');
+
+  // Large text wraps, and must not leave the "s" of "60 s" on a line of its own.
+  const period = `last ${windowS}\u00a0s`;
+  const side = value > threshold ? 'up' : 'down';
+  const difference = Math.abs(value - threshold);
+  const lead = `${withUnit(quantityOf(measure, difference, units))} ${words[side]}`;
+  const rest = ` ${words.link} ${period}`;
+  if (arrow === side) return { lead, rest };
+  // While it warms up or a change waits to be confirmed, the arrow lags behind the figures.
+  return uncoloured(
+    difference > ARROW_MARGINS[measure] ? lead + rest : `${words.flat} over the ${period}`,
+  );
+}
+
+function uncoloured(sentence: string): TrendExplanation {
+  return { lead: '', rest: sentence };
 }

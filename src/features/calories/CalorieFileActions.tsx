@@ -4,7 +4,6 @@ import { ActionButton } from '../../components/ui/ActionButton';
 import { Banner } from '../../components/ui/Banner';
 import { useServices } from '../../hooks/useServices';
 import { explain } from '../../lib/failures';
-import { importWordingOf } from './importWording';
 
 export function CalorieFileActions(): ReactNode {
   const { calories, notices, ports } = useServices();
@@ -16,14 +15,7 @@ export function CalorieFileActions(): ReactNode {
     },
     onError: (error) => notices.fail(error, 'file-not-exported'),
   });
-  const importing = useMutation({
-    async mutationFn() {
-      const file = await ports.files.pick();
-      if (!file) return;
-      const { title, advice } = importWordingOf(await calories.importFile(file));
-      notices.tell(title, advice);
-    },
-  });
+  const importing = useMutation({ mutationFn: calories.pickAndImport });
   const refusal = importing.isError && explain(importing.error, 'file-unreadable');
 
   return (

@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import type { LiveFigures } from '../../domain/ride/types';
 import type { Units } from '../../domain/settings';
 import type { Totals } from '../../domain/track';
@@ -52,7 +53,7 @@ export const TOTAL_TILES = {
 } satisfies Record<string, (facts: TileFacts) => TileReading>;
 
 function kcalPerHour({ caloriesKcal, movingTimeS }: Totals): number {
-  return movingTimeS > 0 ? (caloriesKcal * 3600) / movingTimeS : 0;
+  return movingTimeS > 0 ? (caloriesKcal * secondsInHour) / movingTimeS : 0;
 }
 
 /** "−3% · 184 m climbed". */

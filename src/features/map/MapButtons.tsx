@@ -12,7 +12,7 @@ export function MapButtons({ isRow }: { isRow: boolean }): ReactNode {
   const state = useStoreInView(map.view, ({ tracking }) => readMapButtons(tracking));
   const { canZoomIn, canZoomOut, isWaiting, ...recentre } = state;
 
-  function startTracking(): void {
+  function centreOnRider(): void {
     void settings.update({ tracking: true });
     if (isWaiting)
       notices.tell('Waiting for GPS', 'The map will centre on you once you are found.');
@@ -33,7 +33,7 @@ export function MapButtons({ isRow }: { isRow: boolean }): ReactNode {
         disabled={!canZoomOut}
         onPress={() => map.steer({ kind: 'zoom', steps: -1 })}
       />
-      <RoundButton {...recentre} onPress={startTracking} />
+      <RoundButton {...recentre} onPress={centreOnRider} />
     </View>
   );
 }

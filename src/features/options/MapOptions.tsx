@@ -38,7 +38,7 @@ function SearchServerRow(): ReactNode {
   function save(text: string): string | null {
     const typed = readServerAddress(text);
     if (typed.kind === 'refused') return typed.reason;
-    void settings.update({ searchServer: typed.server });
+    void settings.update({ searchServer: typed.value });
     return null;
   }
 

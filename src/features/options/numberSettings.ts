@@ -1,5 +1,6 @@
 import type { IconName } from '../../components/ui/Icon';
 import { clamp } from '../../domain/numbers';
+import { accept, refuse, type Parsed } from '../../domain/parsed';
 import { SETTING_RANGES } from '../../domain/settings';
 
 export type NumberSetting = keyof typeof SETTING_RANGES;
@@ -66,17 +67,15 @@ export function describeRange(name: NumberSetting): string {
   return `${min} to ${max} ${NUMBER_SETTINGS[name].unit}`;
 }
 
-export type TypedNumber = { kind: 'accepted'; value: number } | { kind: 'refused'; reason: string };
-
 /** Takes either decimal mark, since a phone's keypad offers only its own country's. */
-export function readTypedNumber(name: NumberSetting, typed: string): TypedNumber {
+export function readTypedNumber(name: NumberSetting, typed: string): Parsed<number> {
   const { unit, hasTenths } = NUMBER_SETTINGS[name];
   const { min, max } = SETTING_RANGES[name];
   const [, digits, typedUnit = unit] = /^(\d+(?:[.,]\d*)?)\s*([a-z]+)?$/i.exec(typed.trim()) ?? [];
   const value = typedUnit.toLowerCase() === unit ? Number(digits?.replace(',', '.')) : NaN;
   if (value >= min && value <= max && (hasTenths || Number.isInteger(value))) {
-    return { kind: 'accepted', value: Math.round(value * 10) / 10 };
+    return accept(Math.round(value * 10) / 10);
   }
   const wanted = hasTenths ? 'a number' : 'a whole number';
-  return { kind: 'refused', reason: `Enter ${wanted} from ${describeRange(name)}` };
+  return refuse(`Enter ${wanted} from ${describeRange(name)}`);
 }

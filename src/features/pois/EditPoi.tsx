@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { Banner } from '../../components/ui/Banner';
 import { TextField } from '../../components/ui/TextField';
 import { ThemedText } from '../../components/ui/ThemedText';
-import { MAX_POI_NAME_LENGTH, tidyPoiName, type Poi } from '../../domain/poi';
+import { MAX_POI_NAME_LENGTH, tidyName } from '../../domain/names';
+import type { Poi } from '../../domain/poi';
 import { useServices } from '../../hooks/useServices';
 import { ButtonPair } from './ButtonPair';
 import type { FormProps } from './NewPoiForm';
@@ -15,7 +16,7 @@ export function RenamePoi({ poi, onTyping, onDone }: FormProps & { poi: Poi }): 
   const { attempt, failure } = usePoiChange();
 
   function save(): void {
-    if (tidyPoiName(name) === '') setError('Enter a name');
+    if (tidyName(name, MAX_POI_NAME_LENGTH) === '') setError('Enter a name');
     else attempt(() => pois.rename(poi.id, name), onDone);
   }
 

@@ -4,7 +4,7 @@ import { BlankSlate } from '../../components/ui/BlankSlate';
 import { Hairline } from '../../components/ui/Divided';
 import { TextField } from '../../components/ui/TextField';
 import { ThemedText } from '../../components/ui/ThemedText';
-import { MAX_POI_NAME_LENGTH } from '../../domain/poi';
+import { MAX_POI_NAME_LENGTH } from '../../domain/names';
 import { countOf } from '../../lib/format';
 import { ButtonPair } from './ButtonPair';
 import { PlaceRow } from './PlaceRow';

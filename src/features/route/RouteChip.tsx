@@ -4,17 +4,14 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Chip } from '../../components/ui/Chip';
 import { Icon } from '../../components/ui/Icon';
 import { ThemedText } from '../../components/ui/ThemedText';
-import { useStoreInView } from '../../hooks/useInView';
-import { useServices } from '../../hooks/useServices';
 import { useRouteSummary } from './useRouteSummary';
 
 /** The distance left, or the off-route notice. It opens the route's details, where Unfollow is. */
 export function RouteChip(): ReactNode {
   const navigation = useNavigation();
-  const trackId = useStoreInView(useServices().route.followed, ({ route }) => route?.trackId);
   const summary = useRouteSummary();
-  if (!trackId || !summary) return null;
-  const { name, left, offRoute, spoken } = summary;
+  if (!summary) return null;
+  const { trackId, name, left, offRoute, spoken } = summary;
   return (
     <Chip
       aria-label={spoken}

@@ -37,7 +37,7 @@ export function summariseRoute(name: string, progress: RouteProgress, units: Uni
       spoken: `${name}, finished`,
     };
   }
-  const left = roughDistance(leftM ?? 0, units);
+  const left = roughDistance(leftM, units);
   const onRoute = {
     name,
     left: `${withUnit(left)} left`,

@@ -4,11 +4,12 @@ import { useSetting } from '../../hooks/useSetting';
 import { summariseRoute, type RouteSummary } from './routeSummary';
 
 /** Null when no route is followed. */
-export function useRouteSummary(): RouteSummary | null {
+export function useRouteSummary(): (RouteSummary & { trackId: string }) | null {
   const { followed, progress } = useServices().route;
   const units = useSetting('units');
-  const name = useStoreInView(followed, ({ route }) => route?.name);
-  return useStoreInView(progress, (now) =>
-    name === undefined ? null : summariseRoute(name, now, units),
+  const route = useStoreInView(followed, (state) => state.route);
+  return useStoreInView(
+    progress,
+    (now) => route && { trackId: route.trackId, ...summariseRoute(route.name, now, units) },
   );
 }

@@ -9,6 +9,7 @@ import { RoundButton } from '../../components/ui/RoundButton';
 import { ThemedText } from '../../components/ui/ThemedText';
 import type { Poi } from '../../domain/poi';
 import type { Place } from '../../domain/search/place';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useStoreInView } from '../../hooks/useInView';
 import { useServices } from '../../hooks/useServices';
 import { ButtonPair } from '../pois/ButtonPair';
@@ -17,7 +18,6 @@ import { usePoiChange } from '../pois/usePoiChange';
 import { usePoi } from '../pois/usePois';
 import { useWayTo } from '../pois/useWayTo';
 import { lookOfPlace } from './placeLooks';
-import { useBackButton } from '../../hooks/useBackButton';
 import { useIsSearching } from './useSearch';
 
 export function PickedPlaceCard(): ReactNode {
@@ -33,7 +33,7 @@ function Offer({ place, poi }: { place: Place; poi: Poi | undefined }): ReactNod
   const { attempt, failure } = usePoiChange();
   const way = useWayTo(place);
   const { detail } = poi ? lookOfPoi(poi) : lookOfPlace(place);
-  useBackButton(search.dismissPicked);
+  useBackButton(search.clear);
 
   const save = (): void => attempt(() => search.savePicked({ isTarget: false }));
   // The chip takes over from here, and the map gets its room back.
@@ -41,7 +41,7 @@ function Offer({ place, poi }: { place: Place; poi: Poi | undefined }): ReactNod
     attempt(
       () =>
         poi ? pois.setTarget(poi.isTarget ? null : poi.id) : search.savePicked({ isTarget: true }),
-      search.dismissPicked,
+      search.clear,
     );
 
   return (
@@ -55,12 +55,7 @@ function Offer({ place, poi }: { place: Place; poi: Poi | undefined }): ReactNod
             {[way?.distance, detail].filter(Boolean).join(' · ')}
           </ThemedText>
         </View>
-        <RoundButton
-          icon="close"
-          label="Dismiss place"
-          look="bare"
-          onPress={search.dismissPicked}
-        />
+        <RoundButton icon="close" label="Dismiss place" look="bare" onPress={search.clear} />
       </View>
       {failure && <Banner tone="danger" {...failure} />}
       {poi ? (

@@ -4,9 +4,9 @@ import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { Icon } from '../../components/ui/Icon';
 import { MAX_TEXT_SCALE } from '../../components/ui/ThemedText';
 import { Touchable } from '../../components/ui/Touchable';
+import { useIsCramped } from '../../components/ui/useIsCramped';
 import { MAX_PASTED_LENGTH } from '../../domain/coordinates';
 import { useServices } from '../../hooks/useServices';
-import { useIsCramped } from '../../components/ui/useIsCramped';
 import { useIsSearching, useSearchText } from './useSearch';
 
 const PROMPT = 'Search address or place';
@@ -28,7 +28,7 @@ export function SearchBar(): ReactNode {
   }
 
   function clear(): void {
-    search.dismissPicked();
+    search.clear();
     if (isOpen) focus();
   }
 

@@ -4,8 +4,8 @@ import { ActionButton } from '../../components/ui/ActionButton';
 import { Banner } from '../../components/ui/Banner';
 import { Sheet } from '../../components/ui/Sheet';
 import { TextField } from '../../components/ui/TextField';
+import { MAX_TRACK_NAME_LENGTH, tidyName } from '../../domain/names';
 import type { Track } from '../../domain/track';
-import { MAX_NAME_LENGTH, tidyName } from '../../domain/trackName';
 import { useServices } from '../../hooks/useServices';
 import { explain } from '../../lib/failures';
 
@@ -13,7 +13,7 @@ export function RenameSheet({ track, onClose }: { track: Track; onClose(): void 
   const { tracks } = useServices();
   const [typed, setTyped] = useState(track.name);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const name = tidyName(typed);
+  const name = tidyName(typed, MAX_TRACK_NAME_LENGTH);
   const renaming = useMutation({
     mutationFn: () => tracks.rename(track.id, name),
     onSuccess: onClose,
@@ -31,7 +31,7 @@ export function RenameSheet({ track, onClose }: { track: Track; onClose(): void 
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={submit}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_TRACK_NAME_LENGTH}
         error={wasSubmitted && !name ? 'Enter a name.' : null}
         autoFocus
         selectTextOnFocus

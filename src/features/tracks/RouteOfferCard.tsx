@@ -6,12 +6,14 @@ import { Card } from '../../components/ui/Card';
 import { ThemedText } from '../../components/ui/ThemedText';
 import { useStoreInView } from '../../hooks/useInView';
 import { useServices } from '../../hooks/useServices';
+import { useTrack } from './queries';
 
 /** A card and not a sheet: it can follow the file picker at once, which iOS would not present over. */
 export function RouteOfferCard(): ReactNode {
   const { tracks } = useServices();
-  const offered = useStoreInView(tracks.routeOffer, (offer) => offer.track);
-  if (!offered) return null;
+  const trackId = useStoreInView(tracks.routeOffer, (offer) => offer.trackId);
+  const offered = useTrack(trackId).data;
+  if (offered?.id !== trackId) return null;
   return (
     <Card style={styles.card}>
       <View accessible role="alert">

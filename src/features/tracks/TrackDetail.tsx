@@ -6,7 +6,7 @@ import type { Track } from '../../domain/track';
 import { TrackMiniMap } from '../map/TrackMiniMap';
 import { DeleteSheet } from './DeleteSheet';
 import { ExportSheet } from './ExportSheet';
-import { useSketch } from './queries';
+import { useSampledLines } from './queries';
 import { RenameSheet } from './RenameSheet';
 import { TrackActionBar } from './TrackActionBar';
 import { TrackCharts } from './TrackCharts';
@@ -16,7 +16,7 @@ const SHEETS = { export: ExportSheet, rename: RenameSheet, delete: DeleteSheet }
 
 export function TrackDetail({ track, onBack }: { track: Track; onBack(): void }): ReactNode {
   const [sheet, setSheet] = useState<keyof typeof SHEETS | null>(null);
-  const sketch = useSketch(track);
+  const sampled = useSampledLines(track);
   const OpenSheet = sheet && SHEETS[sheet];
   return (
     <>
@@ -25,7 +25,7 @@ export function TrackDetail({ track, onBack }: { track: Track; onBack(): void })
         <RoundButton icon="trash-outline" label="Delete" onPress={() => setSheet('delete')} />
       </TitleBar>
       <PageScroll>
-        <Loaded query={sketch}>
+        <Loaded query={sampled}>
           {(lines) => (
             <>
               <TrackMiniMap lines={lines} source={track.source} />

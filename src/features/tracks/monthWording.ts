@@ -1,5 +1,6 @@
 import type { Stat } from '../../components/ui/StatGrid';
 import type { Units } from '../../domain/settings';
+import type { RideSums } from '../../domain/track';
 import {
   countOf,
   formatNumber,
@@ -8,7 +9,6 @@ import {
   withUnit,
   type Quantity,
 } from '../../lib/format';
-import type { RideSums } from '../../services/db/tracks';
 
 const WHOLE_UNITS_FROM_M = 100_000;
 

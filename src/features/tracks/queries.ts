@@ -6,12 +6,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { TrackProfile } from '../../domain/chart/trackProfile';
-import type { Track, TrackPoint } from '../../domain/track';
+import type { RideSums, Track, TrackPoint } from '../../domain/track';
 import { useInView } from '../../hooks/useInView';
 import { useServices } from '../../hooks/useServices';
 import { useStored } from '../../hooks/useStored';
 import type { StoredKey } from '../../lib/queryKeys';
-import type { RideSums } from '../../services/db/tracks';
 import type { TrackPage } from '../../services/tracks/trackService';
 
 const joinPages = ({ pages }: InfiniteData<TrackPage>): Track[] =>
@@ -41,9 +40,9 @@ export function useMonthSums(monthEpochMs: number): UseQueryResult<RideSums> {
 
 // A saved track's points never change, so these two are under no topic and outlast a rename.
 
-export function useSketch(track: Track): UseQueryResult<TrackPoint[][]> {
+export function useSampledLines(track: Track): UseQueryResult<TrackPoint[][]> {
   const { tracks } = useServices();
-  return useQuery({ queryKey: ['sketch', track.id], queryFn: () => tracks.sketch(track) });
+  return useQuery({ queryKey: ['sampledLines', track.id], queryFn: () => tracks.sketch(track) });
 }
 
 export function useProfile(track: Track): UseQueryResult<TrackProfile> {

@@ -53,13 +53,10 @@ export function headTrend(
       spokenLegend: dashedLine,
     };
   }
-  const { lead, rest } = explainTrend(measure, live[measure], units, windowS);
   const threshold = quantityOf(measure, live[measure].threshold, units);
   return {
     ...readTrend(measure, live[measure], units),
-    lead,
-    // Large text wraps, and must not leave the "s" of "60 s" on a line of its own.
-    rest: rest.replace(/ s$/, '\u00a0s'),
+    ...explainTrend(measure, live, units, windowS),
     legend,
     threshold: withUnit(threshold),
     spokenLegend: `${dashedLine}, ${threshold.spoken}`,

@@ -4,7 +4,7 @@ import type { PlaceKind } from '../../domain/search/place';
 const KINDS: [RegExp, PlaceKind][] = [
   [/=(drinking_water|water_point|water_tap)$/, 'water'],
   [/=(cafe|ice_cream)$/, 'cafe'],
-  [/=bicycle(_rental|_repair_station|_parking)?$/, 'bike-shop'],
+  [/=bicycle(_rental|_repair_station)?$/, 'bike-shop'],
   [/=(restaurant|fast_food|food_court|pub|biergarten|bakery|supermarket|convenience)$/, 'food'],
   [/=toilets$/, 'toilets'],
   [/=(hospital|clinic|doctors|pharmacy)$|^healthcare=/, 'health'],

@@ -1,4 +1,5 @@
 import axios, { type AxiosResponse } from 'axios';
+import { millisecondsInDay } from 'date-fns/constants';
 import { clamp } from '../../domain/numbers';
 import type { Candidate } from '../../domain/search/shortlist';
 import { Failure } from '../../lib/failures';
@@ -17,7 +18,6 @@ type Ask = (question: Question, signal?: AbortSignal) => Promise<Candidate[]>;
 const TIMEOUT_MS = 10_000;
 const GAP_MS = 1000;
 const MIN_BACK_OFF_MS = 60_000;
-const DAY_MS = 86_400_000;
 const CACHED_ANSWERS = 100;
 
 const REFUSALS = [403, 429];
@@ -25,7 +25,7 @@ const REFUSALS = [403, 429];
 /** The public server's answer to a query that looks like an IP address. */
 const QUERY_DECLINED = 418;
 
-/** One request at a time, a second apart, never the same one twice, and none after a refusal. */
+/** One request at a time, a second apart. Recent answers are reused, and a refusal starts a pause. */
 export function createPoliteClient(options: ClientOptions): Ask {
   const http = axios.create({
     headers: { 'User-Agent': `Velotrend/${options.appVersion} (GPS bike computer app)` },
@@ -44,7 +44,7 @@ export function createPoliteClient(options: ClientOptions): Ask {
   }
 
   function remember(key: string, candidates: Candidate[]): Candidate[] {
-    cache.set(key, { candidates, expiresEpochMs: Date.now() + DAY_MS });
+    cache.set(key, { candidates, expiresEpochMs: Date.now() + millisecondsInDay });
     const [oldest = key] = cache.keys();
     if (cache.size > CACHED_ANSWERS) cache.delete(oldest);
     return candidates;
@@ -97,5 +97,5 @@ function failureOf(error: unknown): unknown {
 function backOffMs({ headers }: AxiosResponse): number {
   const asked = String(headers['retry-after']);
   const askedMs = /^\d+$/.test(asked) ? Number(asked) * 1000 : Date.parse(asked) - Date.now();
-  return clamp(askedMs || 0, MIN_BACK_OFF_MS, DAY_MS);
+  return clamp(askedMs || 0, MIN_BACK_OFF_MS, millisecondsInDay);
 }

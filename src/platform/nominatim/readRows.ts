@@ -19,7 +19,7 @@ export function readRows(rows: unknown[]): Candidate[] {
 
 function readRow(row: Fields): Candidate | null {
   const at = { lat: numberOf(row.lat), lon: numberOf(row.lon) };
-  const { name, address } = wordingOf(row);
+  const { name, address } = nameAndAddressOf(row);
   if (!isOnEarth(at) || !name) return null;
   // A city mapped as a boundary says what it is only in `addresstype`.
   const kind =
@@ -36,7 +36,7 @@ function readRow(row: Fields): Candidate | null {
   };
 }
 
-function wordingOf(row: Fields): { name: string; address: string } {
+function nameAndAddressOf(row: Fields): { name: string; address: string } {
   const details = fieldsOf(row.address);
   const detail = (keys: string[]): string =>
     keys.map((key) => textOf(details[key])).find(Boolean) ?? '';

@@ -2,6 +2,7 @@ import { slotsOf, type Period } from '../../domain/calories/periods';
 import { writeRecords } from '../../domain/calories/record';
 import type { CalorieBar } from '../../domain/calories/summary';
 import { Failure } from '../../lib/failures';
+import { countOf } from '../../lib/format';
 import { createQueue, yieldToScreen } from '../../lib/queue';
 import type { Core } from '../core';
 import {
@@ -23,7 +24,7 @@ export interface CalorieHistory extends Period {
   loadedEpochMs: number;
 }
 
-export interface ImportCounts {
+interface ImportCounts {
   added: number;
   skipped: number;
 }
@@ -33,6 +34,8 @@ export interface CalorieService {
   loadHistory(period: Period): Promise<CalorieHistory>;
   /** Adds all of the file's new records or none, and closes it. */
   importFile(file: PickedFile): Promise<ImportCounts>;
+  /** Lets the rider pick a file, imports it, and tells them the counts. Rejects if it is refused. */
+  pickAndImport(): Promise<void>;
   /** Brings the file up to date first, so that it holds the ride in progress too. */
   exportText(to: 'share' | 'folder'): Promise<'offered' | 'saved' | 'cancelled' | 'empty'>;
 }
@@ -68,6 +71,15 @@ export function createCalorieService(core: Core): CalorieService {
     if (!(await files.exists(FILE_PATH)) && (await hasRecords())) await rewriteFile();
   }
 
+  async function importFile(file: PickedFile): Promise<ImportCounts> {
+    const records = await readCalorieFile(file).finally(() => file.close());
+    const added = await database
+      .write((sql) => insertNewRecords(sql, records))
+      .catch(() => Promise.reject(new Failure('not-saved')));
+    if (added > 0) changes.announce('calories');
+    return { added, skipped: records.length - added };
+  }
+
   function reportUnwritten(error: unknown): void {
     notices.fail(error, 'calorie-file-not-written');
   }
@@ -85,19 +97,20 @@ export function createCalorieService(core: Core): CalorieService {
         firstEpochMs: await selectFirstEpochMs(sql),
       }));
     },
-    async importFile(file) {
-      const records = await readCalorieFile(file).finally(() => file.close());
-      const added = await database
-        .write((sql) => insertNewRecords(sql, records))
-        .catch(() => Promise.reject(new Failure('not-saved')));
-      changes.announce('calories');
-      return { added, skipped: records.length - added };
+    importFile,
+    async pickAndImport() {
+      const file = await files.pick();
+      if (!file) return;
+      const { added, skipped } = await importFile(file);
+      notices.tell(`${countOf(added, 'record')} added`, `${countOf(skipped, 'duplicate')} skipped`);
     },
     async exportText(to) {
       if (!(await hasRecords())) return 'empty';
       await rewriteFile();
       if (to === 'folder' && files.saveCopy) return files.saveCopy(FILE_PATH, FILE_TYPE);
-      await files.share(FILE_PATH, FILE_TYPE);
+      await files
+        .share(FILE_PATH, FILE_TYPE)
+        .catch(() => Promise.reject(new Failure('not-shared')));
       return 'offered';
     },
   };

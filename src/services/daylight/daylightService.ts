@@ -43,7 +43,7 @@ export function createDaylightService(core: Core): DaylightService {
   return { store };
 }
 
-/** To a tenth of a degree, which places the sun but not the rider's home. */
+/** To a tenth of a degree, which is enough to place the sun. */
 function roughly({ lat, lon }: LatLon): LatLon {
   return { lat: Math.round(lat * 10) / 10, lon: Math.round(lon * 10) / 10 };
 }

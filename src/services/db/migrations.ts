@@ -74,8 +74,7 @@ export const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE recent_picks (
     id TEXT PRIMARY KEY NOT NULL,
-    place TEXT NOT NULL CHECK (json_valid(place)),
-    pickedAt TEXT NOT NULL
+    place TEXT NOT NULL CHECK (json_valid(place))
   );
 
   -- Holds only what the rider has changed, so a new setting needs no migration.

@@ -11,11 +11,10 @@ export async function selectRecentPicks(sql: Sql): Promise<Place[]> {
   return rows.map(({ place }) => JSON.parse(place) as Place);
 }
 
-export async function addRecentPick(sql: Sql, place: Place, pickedAt: string): Promise<void> {
-  await sql.run('INSERT OR REPLACE INTO recent_picks (id, place, pickedAt) VALUES (?, ?, ?)', [
+export async function addRecentPick(sql: Sql, place: Place): Promise<void> {
+  await sql.run('INSERT OR REPLACE INTO recent_picks (id, place) VALUES (?, ?)', [
     `${place.lat},${place.lon}`,
     JSON.stringify(place),
-    pickedAt,
   ]);
   await sql.run(
     `DELETE FROM recent_picks

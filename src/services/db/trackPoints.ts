@@ -1,4 +1,5 @@
-import type { TrackPoint } from '../../domain/track';
+import { OUTLINE_POINTS, outlineOf, type Outline } from '../../domain/outline';
+import { splitBySegment, type TrackPoint } from '../../domain/track';
 import { yieldToScreen } from '../../lib/queue';
 import type { Sql } from '../ports/sql';
 import type { Database } from './database';
@@ -60,14 +61,20 @@ export function samplePoints(sql: Sql, track: Counted, wanted: number): Promise<
   ]);
 }
 
-/** Walks a track of any length without holding up the screen or the recorder. */
+export async function selectOutline(sql: Sql, track: Counted): Promise<Outline> {
+  return outlineOf(splitBySegment(await samplePoints(sql, track, OUTLINE_POINTS)));
+}
+
+/** Walks a track of any length without holding up the screen or the recorder. An abort ends it early. */
 export async function forEachPointPage<Point extends TrackPoint = TrackPoint>(
   database: Database,
   track: Counted,
   visit: (page: Point[]) => void | Promise<void>,
+  signal?: AbortSignal,
 ): Promise<void> {
   for (let from = 0; from < track.pointCount; from += PAGE_POINTS) {
     if (from > 0) await yieldToScreen();
+    if (signal?.aborted) return;
     const to = Math.min(from + PAGE_POINTS, track.pointCount);
     await visit(await database.read((sql) => selectPoints<Point>(sql, track.id, from, to)));
   }

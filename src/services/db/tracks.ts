@@ -1,5 +1,5 @@
 import type { Outline } from '../../domain/outline';
-import type { Track } from '../../domain/track';
+import type { RideSums, Track } from '../../domain/track';
 import type { Sql, SqlValue } from '../ports/sql';
 
 type TrackRow = Omit<Track, 'outline'> & { outline: string };
@@ -68,12 +68,6 @@ export function selectSavedTracks(
      ORDER BY startedAt DESC, id DESC LIMIT ?`,
     after ? [after.startedAt, after.id, limit] : [limit],
   );
-}
-
-export interface RideSums {
-  rideCount: number;
-  distanceM: number;
-  elapsedTimeS: number;
 }
 
 /** Recorded rides only: an imported track is not known to have been ridden. */

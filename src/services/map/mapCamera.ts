@@ -16,7 +16,7 @@ const SAVE_EVERY_M = 250;
 /** Stands in until the pane has been laid out. */
 const USUAL_VIEW: Size = { width: 390, height: 560 };
 
-interface MapView {
+interface Viewport {
   tracking: Tracking;
   /** The part of the map that no card covers. */
   size: Size;
@@ -24,7 +24,7 @@ interface MapView {
 }
 
 export interface MapCamera {
-  view: StoreApi<MapView>;
+  view: StoreApi<Viewport>;
   steer(event: TrackingEvent): void;
   resize(size: Size): void;
   /** Follows the rider from now until the returned function is called. */
@@ -84,6 +84,6 @@ export function createMapCamera({ settings, recorder, notices, lifecycle }: Core
   };
 }
 
-function viewOf(tracking: Tracking, size: Size, lastFrame?: Frame): MapView {
+function viewOf(tracking: Tracking, size: Size, lastFrame?: Frame): Viewport {
   return { tracking, size, frame: sceneryFrame(tracking.move.camera, size, lastFrame) };
 }

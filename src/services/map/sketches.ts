@@ -21,6 +21,7 @@ export function createSketches(
 ): StoreApi<Sketches> {
   const store = createStore<Sketches>(() => ({ trail: EMPTY_SKETCH, route: EMPTY_SKETCH }));
   let segment: number | undefined;
+  let sketching: AbortController | undefined;
 
   recorder.observe({
     clear: () => store.setState({ trail: EMPTY_SKETCH }),
@@ -34,14 +35,17 @@ export function createSketches(
     },
   });
 
-  async function sketchRoute(lines: readonly (readonly LatLon[])[]): Promise<void> {
+  async function sketchRoute(
+    lines: readonly (readonly LatLon[])[],
+    signal: AbortSignal,
+  ): Promise<void> {
     let route = EMPTY_SKETCH;
     let pointsThisStep = 0;
     for (const line of lines) {
       for (let from = 0; from < line.length; from += POINTS_A_STEP) {
         if (pointsThisStep >= POINTS_A_STEP) {
           await yieldToScreen();
-          if (followed.getState().route?.lines !== lines) return;
+          if (signal.aborted) return;
           pointsThisStep = 0;
         }
         const points = line.slice(from, from + POINTS_A_STEP);
@@ -55,8 +59,10 @@ export function createSketches(
 
   followed.subscribe(({ route }, before) => {
     if (route?.lines === before.route?.lines) return;
+    sketching?.abort();
+    sketching = new AbortController();
     store.setState({ route: EMPTY_SKETCH });
-    if (route) void sketchRoute(route.lines);
+    if (route) void sketchRoute(route.lines, sketching.signal);
   });
 
   return store;

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LatLon } from '../../domain/geo';
-import { nextPoiName, tidyPoiName, type Poi } from '../../domain/poi';
+import { MAX_POI_NAME_LENGTH, tidyName } from '../../domain/names';
+import { nextPoiName, type Poi } from '../../domain/poi';
 import { newId } from '../../lib/ids';
 import type { Core } from '../core';
 import { deletePoi, insertPoi, moveTarget, renamePoi, selectPois } from '../db/pois';
@@ -29,7 +30,8 @@ export interface PoiService {
 export function createPoiService({ database, lifecycle, ports }: Core): PoiService {
   const store = createStore<PoiState>(() => ({ pois: [], target: null }));
   const all = (): readonly Poi[] => store.getState().pois;
-  const nameFrom = (text: string): string => tidyPoiName(text) || nextPoiName(all());
+  const nameFrom = (text: string): string =>
+    tidyName(text, MAX_POI_NAME_LENGTH) || nextPoiName(all());
 
   function publish(pois: readonly Poi[]): void {
     store.setState({ pois, target: pois.find((poi) => poi.isTarget) ?? null });

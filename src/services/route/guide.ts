@@ -7,16 +7,9 @@ import {
   stepFollowing,
   type RouteProgress,
 } from '../../domain/route/following';
-import type { RouteLine } from '../../domain/route/routeLine';
+import { createRouteLine, type RouteLine } from '../../domain/route/routeLine';
 import type { Core } from '../core';
 import type { LiveState } from '../recorder/types';
-
-const NO_PROGRESS: RouteProgress = {
-  leftM: null,
-  offRouteM: null,
-  approachM: null,
-  isFinished: false,
-};
 
 /** Keeps up with the rider along one line at a time, and vibrates when they leave it. */
 interface Guide {
@@ -26,7 +19,7 @@ interface Guide {
 }
 
 export function createGuide({ recorder: { live }, ports: { clock, device } }: Core): Guide {
-  const progress = createStore(() => NO_PROGRESS);
+  const progress = createStore(() => progressOf(createRouteLine(), startFollowing()));
   let unsubscribe: (() => void) | undefined;
 
   function follow(line: RouteLine, riddenM: number): void {
@@ -47,10 +40,5 @@ export function createGuide({ recorder: { live }, ports: { clock, device } }: Co
     step(live.getState(), live.getState());
   }
 
-  function dismiss(): void {
-    unsubscribe?.();
-    progress.setState(NO_PROGRESS);
-  }
-
-  return { progress, follow, dismiss };
+  return { progress, follow, dismiss: () => unsubscribe?.() };
 }

@@ -20,6 +20,7 @@ export interface FollowedRoute {
 /** Follows whichever track the `followedTrackId` setting names. */
 export interface RouteService {
   followed: StoreApi<{ route: FollowedRoute | null }>;
+  /** Along the followed route. It means nothing while there is none. */
   progress: StoreApi<RouteProgress>;
 }
 
@@ -27,12 +28,12 @@ export function createRouteService(core: Core): RouteService {
   const { database, settings, changes, lifecycle, notices, recorder } = core;
   const followed = createStore<{ route: FollowedRoute | null }>(() => ({ route: null }));
   const guide = createGuide(core);
-  let latestSync = 0;
+  let running: AbortController | undefined;
 
   /** Brings the route into line with the setting and the track. A later call overtakes this one. */
   async function sync(riddenM: number): Promise<void> {
-    const ownSync = ++latestSync;
-    const isOvertaken = (): boolean => ownSync !== latestSync;
+    running?.abort();
+    const { signal } = (running = new AbortController());
     const trackId = settings.store.getState().followedTrackId;
     const { route } = followed.getState();
     if (route && route.trackId !== trackId) {
@@ -42,7 +43,7 @@ export function createRouteService(core: Core): RouteService {
     if (trackId === null) return;
 
     const track = await database.read((sql) => findTrack(sql, trackId));
-    if (isOvertaken()) return;
+    if (signal.aborted) return;
     if (track?.state !== 'saved') return settings.update({ followedTrackId: null });
     const { name } = track;
     if (route?.trackId === trackId) {
@@ -51,11 +52,9 @@ export function createRouteService(core: Core): RouteService {
     }
 
     const line = createRouteLine();
-    await forEachPointPage(database, track, (page) => {
-      if (!isOvertaken()) extendRouteLine(line, page);
-    });
+    await forEachPointPage(database, track, (page) => extendRouteLine(line, page), signal);
     const waypoints = await database.read((sql) => selectWaypoints(sql, trackId));
-    if (isOvertaken()) return;
+    if (signal.aborted) return;
     guide.follow(line, riddenM);
     followed.setState({ route: { trackId, name, lines: splitBySegment(line.points), waypoints } });
   }

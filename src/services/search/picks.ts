@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Poi } from '../../domain/poi';
 import type { Place } from '../../domain/search/place';
+import { isSamePlace } from '../../domain/search/shortlist';
 import type { Core } from '../core';
 import { addRecentPick, deleteRecentPicks, selectRecentPicks } from '../db/recentPicks';
 import type { MapService } from '../map/mapService';
@@ -27,7 +28,7 @@ export interface Picks {
 }
 
 export function createPicks(core: Core, pois: PoiService, map: MapService): Picks {
-  const { database, notices, lifecycle, ports } = core;
+  const { database, notices, lifecycle } = core;
   const picked = createStore(() => NOTHING);
   const recent = createStore<{ places: readonly Place[] }>(() => ({ places: [] }));
 
@@ -54,11 +55,12 @@ export function createPicks(core: Core, pois: PoiService, map: MapService): Pick
     recent,
     pickPlace(place) {
       const { lat, lon, bounds } = place;
-      const saved = pois.store.getState().pois.find((poi) => poi.lat === lat && poi.lon === lon);
+      const saved = pois.store
+        .getState()
+        .pois.find((poi) => (poi.lat === lat && poi.lon === lon) || isSamePlace(poi, place));
       picked.setState(saved ? { place: null, poiId: saved.id } : { place, poiId: null });
       map.showPlace({ lat, lon }, bounds);
-      const pickedAt = new Date(ports.clock.now()).toISOString();
-      void changeRecent((sql) => addRecentPick(sql, place, pickedAt));
+      void changeRecent((sql) => addRecentPick(sql, place));
     },
     pickPoi({ id, lat, lon }) {
       picked.setState({ place: null, poiId: id });

@@ -14,7 +14,7 @@ interface SearchState {
   lookup: Lookup | null;
 }
 
-export interface SearchService extends Picks {
+export interface SearchService extends Omit<Picks, 'dismissPicked'> {
   store: StoreApi<SearchState>;
   open(): void;
   /** Keeps the text, and any results, for when the rider comes back. */
@@ -24,12 +24,14 @@ export interface SearchService extends Picks {
   /** Goes to a typed position, or asks the server. With no text, repeats a nearby search. */
   submit(): Promise<void>;
   findNearby(kind: NearbyKind): Promise<void>;
+  /** Drops the text, its results and the chosen place. */
+  clear(): void;
 }
 
 export function createSearchService(core: Core, pois: PoiService, map: MapService): SearchService {
   const store = createStore<SearchState>(() => ({ isOpen: false, text: '', lookup: null }));
   const lookups = createLookups(core, map, (lookup) => store.setState({ lookup, isOpen: true }));
-  const picks = createPicks(core, pois, map);
+  const { dismissPicked, ...picks } = createPicks(core, pois, map);
 
   function type(text: string): void {
     lookups.giveUp();
@@ -75,9 +77,9 @@ export function createSearchService(core: Core, pois: PoiService, map: MapServic
       close();
       picks.pickPoi(poi);
     },
-    dismissPicked() {
+    clear() {
       type('');
-      picks.dismissPicked();
+      dismissPicked();
     },
   };
   return search;

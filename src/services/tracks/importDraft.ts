@@ -1,12 +1,11 @@
 import { createFingerprint } from '../../domain/gpx/fingerprint';
 import type { GpxLabels } from '../../domain/gpx/gpxReader';
-import { OUTLINE_POINTS, outlineOf } from '../../domain/outline';
 import { createImportTotals } from '../../domain/ride/importTotals';
-import { NO_TOTALS, splitBySegment, type Track, type TrackPoint } from '../../domain/track';
+import { newTrack, type Track, type TrackPoint } from '../../domain/track';
 import { Failure } from '../../lib/failures';
 import { newId } from '../../lib/ids';
 import type { Database } from '../db/database';
-import { insertPoints, samplePoints } from '../db/trackPoints';
+import { insertPoints, selectOutline } from '../db/trackPoints';
 import { findTrackByContent, putTrack } from '../db/tracks';
 import { insertWaypoints } from '../db/trackWaypoints';
 
@@ -31,18 +30,13 @@ const EARLIEST_RIDE_EPOCH_MS = Date.UTC(1980, 0);
 export function createImportDraft(database: Database, name: string, epochMs: number): ImportDraft {
   const sums = createImportTotals();
   const fingerprint = createFingerprint();
-  const hidden: Track = {
-    ...NO_TOTALS,
+  const hidden = newTrack({
     id: newId('route'),
     name,
     source: 'imported',
     state: 'importing',
     startedAt: new Date(epochMs).toISOString(),
-    endedAt: null,
-    pointCount: 0,
-    outline: [],
-    contentHash: null,
-  };
+  });
   const unwritten: TrackPoint[] = [];
   let pointCount = 0;
   let startEpochMs: number | undefined;
@@ -78,7 +72,6 @@ export function createImportDraft(database: Database, name: string, epochMs: num
       return database.write(async (sql) => {
         const twin = await findTrackByContent(sql, contentHash);
         if (twin) return { kind: 'known', track: twin };
-        const sample = await samplePoints(sql, { id: hidden.id, pointCount }, OUTLINE_POINTS);
         const track: Track = {
           ...hidden,
           ...sums.totals(),
@@ -89,7 +82,7 @@ export function createImportDraft(database: Database, name: string, epochMs: num
           name: labels.name || name,
           state: 'saved',
           pointCount,
-          outline: outlineOf(splitBySegment(sample)),
+          outline: await selectOutline(sql, { id: hidden.id, pointCount }),
           contentHash,
         };
         await putTrack(sql, track);

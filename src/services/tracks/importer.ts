@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { tidyName } from '../../domain/trackName';
+import { MAX_TRACK_NAME_LENGTH, tidyName } from '../../domain/names';
 import { createQueue } from '../../lib/queue';
 import type { Core } from '../core';
 import { deleteUnfinishedImports } from '../db/tracks';
@@ -32,18 +32,20 @@ export function createImporter({ database, changes, lifecycle, ports }: Core): I
   const importProgress = createStore(() => IDLE);
   // One at a time, so that clearing up after one import cannot take another's points.
   const enqueue = createQueue();
-  let isCancelled = false;
+  let running: AbortController | undefined;
 
   /** What cannot be cleared now stays hidden, and goes at the next launch. */
   const clearUp = (file?: PickedFile): Promise<unknown> =>
     Promise.allSettled([database.write(deleteUnfinishedImports), file?.close()]);
 
-  async function store(file: PickedFile): Promise<StoredImport> {
+  async function store(file: PickedFile, signal: AbortSignal): Promise<StoredImport> {
     refuseIfTooLarge(file);
-    const name = tidyName(file.name.replace(/(\.(gpx|xml|txt|bin))+$/i, '')) || 'Imported route';
+    const name =
+      tidyName(file.name.replace(/(\.(gpx|xml|txt|bin))+$/i, ''), MAX_TRACK_NAME_LENGTH) ||
+      'Imported route';
     let draft = createImportDraft(database, name, ports.clock.now());
     const labels = await readGpxFile(file, async ({ startsOver, points }, fractionRead) => {
-      if (isCancelled) throw new Error('Cancelled');
+      if (signal.aborted) throw new Error('Cancelled');
       if (startsOver) draft = createImportDraft(database, name, ports.clock.now());
       await draft.add(points);
       importProgress.setState({ percent: Math.floor(fractionRead * 100) });
@@ -54,12 +56,12 @@ export function createImporter({ database, changes, lifecycle, ports }: Core): I
   }
 
   async function importNow(file: PickedFile): Promise<ImportOutcome> {
-    isCancelled = false;
+    const { signal } = (running = new AbortController());
     if (file.sizeBytes > QUICK_BYTES) importProgress.setState({ fileName: file.name });
     try {
-      return await store(file);
+      return await store(file, signal);
     } catch (error) {
-      if (isCancelled) return { kind: 'cancelled' };
+      if (signal.aborted) return { kind: 'cancelled' };
       throw error;
     } finally {
       await clearUp(file);
@@ -72,6 +74,6 @@ export function createImporter({ database, changes, lifecycle, ports }: Core): I
   return {
     importProgress,
     importFile: (file) => enqueue(() => importNow(file)),
-    cancelImport: () => void (isCancelled = true),
+    cancelImport: () => running?.abort(),
   };
 }

@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { createProfileBuilder, type TrackProfile } from '../../domain/chart/trackProfile';
-import { splitBySegment, type Track, type TrackPoint } from '../../domain/track';
+import { splitBySegment, type RideSums, type Track, type TrackPoint } from '../../domain/track';
 import type { Core } from '../core';
 import { forEachPointPage, samplePoints } from '../db/trackPoints';
 import {
@@ -9,12 +9,11 @@ import {
   renameTrack,
   selectSavedTracks,
   sumRides,
-  type RideSums,
   type TrackCursor,
 } from '../db/tracks';
 import { createExporter, type Exporter } from './exporter';
-import { createFollowing, type Following } from './following';
 import { createImporter, type Importer } from './importer';
+import { createRouteChoice, type RouteChoice } from './routeChoice';
 
 export interface TrackPage {
   tracks: Track[];
@@ -22,13 +21,14 @@ export interface TrackPage {
   next: TrackCursor | null;
 }
 
-export interface TrackService extends Importer, Exporter, Omit<Following, 'welcome'> {
+export interface TrackService extends Importer, Exporter, Omit<RouteChoice, 'welcome'> {
   /** Saved tracks, newest first. Reads no points. */
   page(after: TrackCursor | null): Promise<TrackPage>;
   sumMonth(startEpochMs: number): Promise<RideSums>;
   find(id: string): Promise<Track | null>;
   /** Enough of the track to draw it small, at a cost that ignores its length. */
   sketch(track: Track): Promise<TrackPoint[][]>;
+  /** After an abort it covers only the points read so far. */
   profile(track: Track, signal?: AbortSignal): Promise<TrackProfile>;
   rename(id: string, name: string): Promise<void>;
   remove(id: string): Promise<void>;
@@ -42,11 +42,11 @@ const SKETCH_POINTS = 1000;
 export function createTrackService(core: Core): TrackService {
   const { database, changes, notices, ports } = core;
   const importer = createImporter(core);
-  const { welcome, ...following } = createFollowing(core);
+  const { welcome, ...routeChoice } = createRouteChoice(core);
 
   return {
     ...importer,
-    ...following,
+    ...routeChoice,
     ...createExporter(core),
     async page(after) {
       const tracks = await database.read((sql) => selectSavedTracks(sql, after, PAGE_TRACKS));
@@ -60,10 +60,7 @@ export function createTrackService(core: Core): TrackService {
       database.read((sql) => samplePoints(sql, track, SKETCH_POINTS)).then(splitBySegment),
     async profile(track, signal) {
       const builder = createProfileBuilder(track);
-      await forEachPointPage(database, track, (points) => {
-        if (signal?.aborted) throw new Error('The charts are no longer wanted');
-        points.forEach(builder.add);
-      });
+      await forEachPointPage(database, track, (points) => points.forEach(builder.add), signal);
       return builder.finish();
     },
     async rename(id, name) {
@@ -71,9 +68,10 @@ export function createTrackService(core: Core): TrackService {
       changes.announce('tracks');
     },
     async remove(id) {
+      const track = await database.read((sql) => findTrack(sql, id));
       await database.write((sql) => deleteTrack(sql, id));
-      if (following.routeOffer.getState().track?.id === id) following.declineOffer();
-      changes.announce('tracks', 'calories');
+      changes.announce('tracks');
+      if (track?.source === 'recorded') changes.announce('calories');
     },
     async pickAndImport() {
       const file = await ports.files

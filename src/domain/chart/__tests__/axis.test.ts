@@ -20,12 +20,9 @@ test('an axis holds its data in no more than the sections allowed', () => {
     anyValue,
     fc.integer({ min: 2, max: 6 }),
     (a, b, sections) => {
-      const { min, max, step, ticks } = roundAxis(
-        { min: Math.min(a, b), max: Math.max(a, b) },
-        sections,
-      );
+      const { min, max, ticks } = roundAxis({ min: Math.min(a, b), max: Math.max(a, b) }, sections);
       expect(min <= Math.min(a, b) && max >= Math.max(a, b)).toBe(true);
-      expect(String(step)).toMatch(/^[125]0*$/);
+      expect(String(ticks[1]! - ticks[0]!)).toMatch(/^[125]0*$/);
       expect(ticks.length).toBeLessThanOrEqual(sections + 1);
     },
   );

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { MAX_TRACK_NAME_LENGTH, tidyName } from '../../names';
 import type { TrackPoint } from '../../track';
-import { tidyName } from '../../trackName';
 import { createGpxWriter, type GpxForm } from '../gpxWriter';
 import { readAll } from './readAll';
 
@@ -43,9 +43,12 @@ it('carries any name through an export and an import', () => {
   const markup = fc.constantFrom('&', '<', '>', '"', ']]>', '&amp;', '&#65;', '</name>', '<!--');
   const unit = fc.oneof(markup, fc.string({ unit: 'grapheme', maxLength: 3 }));
   fc.assert(
-    fc.property(fc.string({ unit }).map(tidyName), (name) => {
-      expect(readAll(write([{}], name)).name).toBe(name);
-    }),
+    fc.property(
+      fc.string({ unit }).map((text) => tidyName(text, MAX_TRACK_NAME_LENGTH)),
+      (name) => {
+        expect(readAll(write([{}], name)).name).toBe(name);
+      },
+    ),
     RUNS,
   );
 });

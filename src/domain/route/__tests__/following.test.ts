@@ -18,7 +18,7 @@ function riderOn(line: RouteLine, { origin = ORIGIN, riddenM = 0 } = {}) {
     phase: 'recording' as RidePhase,
     accuracyM: 5,
     progress: () => progressOf(line, following),
-    leftKm: () => Math.round((rider.progress().leftM ?? NaN) / 100) / 10,
+    leftKm: () => Math.round(rider.progress().leftM / 100) / 10,
     at(spot: Spot) {
       const position = {
         ...displace(origin, ...spot),
@@ -81,7 +81,7 @@ describe.each([4, 5000])('on a route with points up to %d m apart', (stepM) => {
       const { points, lengthM } = lineOf([spots]);
       const errorsM = spots.map((spot, index) => {
         rider.at(spot);
-        return Math.abs(rider.progress().leftM! - (lengthM - points[index]!.alongM));
+        return Math.abs(rider.progress().leftM - (lengthM - points[index]!.alongM));
       });
       expect(Math.max(...errorsM)).toBeLessThan(35);
       expect([rider.progress().isFinished, rider.alerts]).toEqual([true, 0]);
@@ -249,7 +249,7 @@ test('wandering GPS, in both the file and the ride, never puts the rider on anot
     const rider = riderOn(line);
     const errorsM = wander(road, inRide).map((spot, index) => {
       rider.at(spot);
-      return Math.abs(rider.progress().leftM! - (line.lengthM - line.points[index]!.alongM));
+      return Math.abs(rider.progress().leftM - (line.lengthM - line.points[index]!.alongM));
     });
     expect(Math.max(...errorsM)).toBeLessThan(100);
     expect(rider.alerts).toBe(0);

@@ -7,7 +7,7 @@ test.each([
   [`${DEFAULT_SEARCH_SERVER}/search/`, null],
   ['', null],
 ])('“%s” is stored as %s', (typed, server) => {
-  expect(readServerAddress(typed)).toEqual({ kind: 'accepted', server });
+  expect(readServerAddress(typed)).toEqual({ kind: 'accepted', value: server });
 });
 
 test.each([

@@ -1,21 +1,17 @@
-import { NO_TOTALS, type Track } from '../../../domain/track';
+import { newTrack } from '../../../domain/track';
 import { withUnit } from '../../../lib/format';
 import { summariseTrack } from '../trackSummary';
 
-const ROUTE: Track = {
-  ...NO_TOTALS,
+const ROUTE = newTrack({
   id: 'route',
   name: 'River loop',
   source: 'imported',
   state: 'saved',
   startedAt: new Date(2027, 4, 9, 9, 14).toISOString(),
-  endedAt: null,
   distanceM: 16_093.44,
   elevGainM: 304.8,
   pointCount: 2,
-  outline: [],
-  contentHash: null,
-};
+});
 
 it('leads with a planned route’s distance and climb, in the rider’s units', () => {
   const { when, headline } = summariseTrack(ROUTE, true, 'imperial');

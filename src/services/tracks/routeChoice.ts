@@ -3,9 +3,9 @@ import type { Track } from '../../domain/track';
 import type { Core } from '../core';
 import type { StoredImport } from './importDraft';
 
-export interface Following {
+export interface RouteChoice {
   /** An import that waits for the rider's word, as it would replace the route being ridden. */
-  routeOffer: StoreApi<{ track: Track | null }>;
+  routeOffer: StoreApi<{ trackId: string | null }>;
   /** Null follows nothing. */
   follow(trackId: string | null): Promise<void>;
   declineOffer(): void;
@@ -13,9 +13,9 @@ export interface Following {
   welcome(stored: StoredImport): Promise<void>;
 }
 
-export function createFollowing({ settings, recorder, notices }: Core): Following {
-  const routeOffer = createStore<{ track: Track | null }>(() => ({ track: null }));
-  const declineOffer = (): void => routeOffer.setState({ track: null });
+export function createRouteChoice({ settings, recorder, notices }: Core): RouteChoice {
+  const routeOffer = createStore<{ trackId: string | null }>(() => ({ trackId: null }));
+  const declineOffer = (): void => routeOffer.setState({ trackId: null });
 
   function follow(followedTrackId: string | null): Promise<void> {
     declineOffer();
@@ -36,7 +36,7 @@ export function createFollowing({ settings, recorder, notices }: Core): Followin
       const title = kind === 'added' ? 'Route imported' : 'Already imported';
       if (isRidingAnotherRoute(track)) {
         notices.tell(title, 'Choose in Tracks whether to follow it.');
-        routeOffer.setState({ track });
+        routeOffer.setState({ trackId: track.id });
       } else {
         notices.tell(title, 'It is the red line on the map.');
         await follow(track.id);
