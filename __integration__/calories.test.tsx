@@ -190,7 +190,7 @@ describe('the text file', () => {
     app.phone.files.saveCopy = jest.fn().mockResolvedValue('saved');
     await openApp(app);
     await showCalories();
-    await tap('Save to a folder');
+    await tap('Save a copy to a folder');
     expect(app.phone.files.saveCopy).toHaveBeenCalledWith('calories.txt', 'text/plain');
     expect(screen.getByText('Calorie text saved')).toBeOnTheScreen();
   });

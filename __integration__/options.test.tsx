@@ -1,9 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { layOut, openApp, showPane, tap, wait } from './support/openApp';
+import { layOut, openApp, showPane, tap, typeInto, wait } from './support/openApp';
 
 async function type(button: RegExp, field: string, text: string) {
   await tap(button);
-  fireEvent.changeText(screen.getByLabelText(field), text);
+  await typeInto(field, text);
   await tap('Save');
 }
 
@@ -114,7 +114,7 @@ test('a bad search server is refused, and an empty one brings back the default',
   await tap('Options');
   await type(/Search server/, 'Server address', 'http://places.example.org');
   expect(screen.getByRole('alert')).toHaveTextContent('The address must use https://');
-  fireEvent.changeText(screen.getByLabelText('Server address'), '');
+  await typeInto('Server address', '');
   await tap('Save');
   expect(services.settings.store.getState().searchServer).toBeNull();
   expect(screen.getByText('nominatim.openstreetmap.org')).toBeVisible();

@@ -2,15 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { getDistance } from 'geolib';
 import { HOME } from '../dev/rig/testRider';
 import { cameraOf, land, longPress } from './support/mapGestures';
-import { showPane, tap, wait } from './support/openApp';
-import { north, openMapAtHome, typeInto } from './support/searchMap';
+import { chooseFromMenu } from './support/mapPane';
+import { showPane, tap, typeInto, wait } from './support/openApp';
+import { north, openMapAtHome } from './support/searchMap';
 
 const chip = () => screen.queryByRole('button', { name: /^Target / });
-
-async function chooseFromMenu(name: RegExp) {
-  await tap('Map menu');
-  await tap(name);
-}
 
 function listed() {
   const rows = screen.queryAllByRole('button', { name: /, (Saved|Your target)/ });
@@ -42,7 +38,7 @@ test('the target’s distance follows the rider, on Computer too, and outlasts t
   expect(screen.getByText(/1,04\d m/)).toBeVisible();
 
   await openMapAtHome({ ...app, hasFix: false });
-  expect(chip()).toHaveAccessibleName('Target Bridge, waiting for your position');
+  expect(chip()).toHaveAccessibleName('Target Bridge, Waiting for GPS');
 });
 
 test('“Set as target” on a long press numbers a new POI and takes the target from the last', async () => {
@@ -74,8 +70,8 @@ test('a POI that cannot be stored keeps its typed name for another try', async (
 
 test('a POI at the rider’s position waits for a fix, and stays there as they ride on', async () => {
   const { ride, storedPois } = await openMapAtHome({ hasFix: false });
-  await chooseFromMenu(/my position/);
-  expect(screen.getByText('Waiting for your position')).toBeVisible();
+  await chooseFromMenu('Add POI at my position');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Waiting for GPS/);
   await ride({ seconds: 3, kmh: 0 });
   await ride({ seconds: 20, kmh: 20 });
   await typeInto('Name', '  ');
@@ -88,13 +84,13 @@ test('a POI at the rider’s position waits for a fix, and stays there as they r
 test('an old position is not passed off as the current one', async () => {
   await openMapAtHome();
   await wait(30_000);
-  await chooseFromMenu(/my position/);
+  await chooseFromMenu('Add POI at my position');
   expect(screen.getByText(/last known position/)).toBeVisible();
 });
 
 test('bad coordinates are explained, and good ones become a POI that the map shows', async () => {
   const { storedPois } = await openMapAtHome();
-  await chooseFromMenu(/coordinates/);
+  await chooseFromMenu('Add POI by coordinates');
   for (const [text, message] of [
     ['52.1', /Enter a latitude and a longitude/],
     ['151.2, -33.8', /Latitude comes first/],
@@ -113,7 +109,7 @@ test('bad coordinates are explained, and good ones become a POI that the map sho
 
 test('the list is nearest first, and leads to renaming and showing a POI', async () => {
   const { addPoi, storedPois } = await openMapAtHome();
-  await chooseFromMenu(/Manage POIs/);
+  await chooseFromMenu('Manage POIs');
   expect(screen.getByText('No POIs yet')).toBeVisible();
   await addPoi('Far', 9000);
   await addPoi('Near', -300);
@@ -140,7 +136,7 @@ test('clearing the target keeps its POI; deleting it asks first and clears the c
   expect(chip()).toBeNull();
 
   await addPoi('Bridge', 200, true);
-  await chooseFromMenu(/Manage POIs/);
+  await chooseFromMenu('Manage POIs');
   await tap(/^Bridge,/);
   await tap('Delete');
   await tap('Keep POI');
@@ -160,7 +156,7 @@ test('of 2,000 POIs only those in view are drawn, and any one can be found by na
     INSERT INTO pois SELECT i, 'Tap ' || i, ${HOME.lat} + (i - 1000) * 0.001, ${HOME.lon}, 'manual', 0, '2027-05-03T12:00:00Z' FROM n`);
   await openMapAtHome(first);
   expect(screen.getAllByTestId('map-pin-poi').length).toBeLessThan(20);
-  await chooseFromMenu(/Manage POIs/);
+  await chooseFromMenu('Manage POIs');
   expect(listed().length).toBeLessThan(50);
   await typeInto('Find by name', '1999');
   expect(listed()).toEqual(['Tap 1999']);

@@ -6,8 +6,8 @@ import type { Place } from '../src/domain/search/place';
 import { Failure } from '../src/lib/failures';
 import type { SearchScope } from '../src/services/ports/placeSearch';
 import { cameraOf, drag, land } from './support/mapGestures';
-import { settle, showPane, tap } from './support/openApp';
-import { north, openMapAtHome, typeInto } from './support/searchMap';
+import { settle, showPane, tap, typeInto } from './support/openApp';
+import { north, openMapAtHome } from './support/searchMap';
 
 const BAR = 'Search address or place';
 
@@ -193,7 +193,7 @@ describe('asking the server', () => {
     await submit('mill', [CAFE]);
     expect(rowsOf('Places')).toEqual(['Mill Café, 12 Weir Lane']);
     await tap('Toilets');
-    expect(screen.getByText('Your position is not known yet')).toBeVisible();
+    expect(screen.getByText('Try again in a moment, or search for a town first.')).toBeVisible();
     expect(requests).toHaveLength(1);
   });
 });

@@ -5,7 +5,7 @@ import { createTestPhone } from '../dev/rig/testPhone';
 import { createTestRider } from '../dev/rig/testRider';
 import { newTrack, type Track } from '../src/domain/track';
 import { putTrack } from '../src/services/db/tracks';
-import { layOut, openApp, settle, showPane, tap, wait } from './support/openApp';
+import { layOut, openApp, settle, showPane, tap, typeInto, wait } from './support/openApp';
 
 type App = Awaited<ReturnType<typeof openApp>>;
 
@@ -226,11 +226,11 @@ describe('Track detail', () => {
   it('renames, refusing a blank name and keeping the text through a failed save', async () => {
     const { phone } = await openRecordedRide(await openApp());
     await tap('Rename');
-    fireEvent.changeText(screen.getByLabelText('Name'), '  ');
+    await typeInto('Name', '  ');
     await tap('Save name');
-    expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a name')).toBeOnTheScreen();
 
-    fireEvent.changeText(screen.getByLabelText('Name'), " Ann's <col> 🚲 ");
+    await typeInto('Name', " Ann's <col> 🚲 ");
     phone.isDiskFull = true;
     await tap('Save name');
     expect(screen.getByText('The change was not saved')).toBeOnTheScreen();

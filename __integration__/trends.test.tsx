@@ -37,7 +37,7 @@ test('before any ride the pane explains itself and leads to Start', async () => 
   await openApp();
   await showTrends();
   expect(screen.getByText('No ride to chart yet')).toBeVisible();
-  await tap('Open Computer');
+  await tap('Go to Computer');
   await tap('Start');
   await showTrends();
   expect(screen.getByText('Waiting for GPS')).toBeVisible();

@@ -1,15 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { pickFile } from './support/pickFile';
 import { expect, openApp, showPane, tap, test } from './support/test';
 
 test.use({ timezoneId: 'Europe/Paris' });
 
 async function importText(page: Page, text: string) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Import calorie text');
-  await (
-    await chooser
-  ).setFiles({ name: 'a.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+  await pickFile(page, 'Import calorie text', 'a.csv', text);
 }
 
 test('acceptance 10: 30 minutes at 20 km/h and 70 kg show as 294 kcal in the 24-hour view', async ({

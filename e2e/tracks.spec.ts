@@ -3,16 +3,14 @@ import type { Page } from '@playwright/test';
 import { gpxText } from '../dev/rig/gpxText';
 import { createTestRider } from '../dev/rig/testRider';
 import { THEMES } from '../src/theme/tokens';
+import { pickFile } from './support/pickFile';
 import { expect, openApp, showPane, tap, test } from './support/test';
 
 const RIVER_LOOP = gpxText('River loop', createTestRider().ride({ seconds: 300, kmh: 36 }, 1.8e12));
 
 async function importText(page: Page, text: string) {
   await showPane(page, 'Tracks');
-  const opening = page.waitForEvent('filechooser');
-  await tap(page, 'Import GPX');
-  const file = { name: 'route.gpx.xml', mimeType: 'application/octet-stream' };
-  await (await opening).setFiles({ ...file, buffer: Buffer.from(text) });
+  await pickFile(page, 'Import GPX', 'route.gpx.xml', text);
 }
 
 test('acceptance 7: a saved track of 120 points exports as 120 trkpt and no wpt', async ({

@@ -81,6 +81,11 @@ export async function tap(name: string | RegExp, role = 'button') {
   await settle();
 }
 
+export async function typeInto(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await settle();
+}
+
 export function showPane(name: PaneName) {
   return tap(name, 'tab');
 }

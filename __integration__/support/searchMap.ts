@@ -1,19 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { HOME } from '../../dev/rig/testRider';
 import { displace } from '../../src/domain/geo';
 import { land } from './mapGestures';
-import { layOut, openApp, settle, showPane } from './openApp';
+import { openMap } from './mapPane';
 
 export const north = (metres: number) => displace(HOME, 0, metres);
 
-type Opening = NonNullable<Parameters<typeof openApp>[0]> & { hasFix?: boolean };
+type Opening = NonNullable<Parameters<typeof openMap>[0]> & { hasFix?: boolean };
 
 /** The Map pane, with the rider standing at home. */
 export async function openMapAtHome({ hasFix = true, ...opening }: Opening = {}) {
-  const app = await openApp(opening);
+  const app = await openMap(opening);
   if (hasFix) await app.ride({ seconds: 3, kmh: 0 });
-  await showPane('Map');
-  await layOut();
   await land();
 
   async function addPoi(name: string, northM: number, isTarget = false) {
@@ -26,9 +24,4 @@ export async function openMapAtHome({ hasFix = true, ...opening }: Opening = {})
     );
 
   return { ...app, addPoi, storedPois };
-}
-
-export async function typeInto(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await settle();
 }

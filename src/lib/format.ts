@@ -39,6 +39,11 @@ export function energyOf(kcal: number): Quantity {
   return { value, unit: 'kcal', spoken: `${value} kilocalories` };
 }
 
+export function tallyOf(count: number): Quantity {
+  const value = formatNumber(count);
+  return { value, unit: '', spoken: value };
+}
+
 /** "52:07", or "1:08:12" from the first hour on. */
 export function durationOf(totalS: number | null): Quantity {
   if (totalS === null) return { value: DASH, unit: '', spoken: NO_READING };
@@ -66,7 +71,12 @@ export function countOf(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-export function twoDigits(value: number): string {
+/** "1 h 05": a bare "1:05" could be minutes or hours. */
+export function formatHoursAndMinutes(hours: number, minutes: number): string {
+  return `${hours} h ${twoDigits(minutes)}`;
+}
+
+function twoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 

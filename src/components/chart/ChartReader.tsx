@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
 import { ChartDot } from './ChartDot';
 import type { ChartData, ChartFrame, ChartLayout } from './chartLayout';
+import { ChartRail } from './ChartRail';
 import { ChartText } from './ChartText';
 import { readPoint } from './chartWording';
 import { useChartTouch } from './useChartTouch';
@@ -43,9 +44,8 @@ function Reading({
     <View style={styles.reading}>
       <View style={[styles.cursor, { left: x - 0.5, height: layout.plot.bottom }]} />
       <ChartDot x={x} y={layout.toY(point.y)} lineWidth={lineWidth} />
-      {/* Above the plot, clear of the finger. The spacers keep it over the cursor and on screen. */}
-      <View style={styles.rail}>
-        <View style={{ flexGrow: x }} />
+      {/* Above the plot, clear of the finger. */}
+      <ChartRail x={x} width={frame.width} style={styles.rail}>
         <View style={styles.bubble}>
           <ChartText pt={pt} color="card">
             <ChartText pt={pt} color="card" medium>
@@ -59,8 +59,7 @@ function Reading({
             </ChartText>
           )}
         </View>
-        <View style={{ flexGrow: frame.width - x }} />
-      </View>
+      </ChartRail>
     </View>
   );
 }
@@ -68,7 +67,7 @@ function Reading({
 const styles = StyleSheet.create((theme) => ({
   reading: { flex: 1, pointerEvents: 'none' },
   cursor: { position: 'absolute', width: 1, backgroundColor: theme.colors.text },
-  rail: { position: 'absolute', left: 0, right: 0, bottom: '100%', flexDirection: 'row' },
+  rail: { position: 'absolute', left: 0, right: 0, bottom: '100%' },
   bubble: {
     flexShrink: 1,
     paddingHorizontal: theme.space.sm,

@@ -10,14 +10,16 @@ interface Props extends Omit<ComponentProps<typeof ThemedText>, 'size'> {
 /** Words that follow the trend font size, and not the system's. */
 export function ChartText({ pt, color = 'quiet', style, ...rest }: Props): ReactNode {
   return (
-    <ThemedText allowFontScaling={false} color={color} style={[styles.text(pt), style]} {...rest} />
+    <ThemedText
+      allowFontScaling={false}
+      color={color}
+      tabular
+      style={[styles.text(pt), style]}
+      {...rest}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  text: (pt: number) => ({
-    fontSize: pt,
-    lineHeight: pt * LINE_HEIGHT_EM,
-    fontVariant: ['tabular-nums'],
-  }),
+  text: (pt: number) => ({ fontSize: pt, lineHeight: pt * LINE_HEIGHT_EM }),
 });

@@ -1,6 +1,7 @@
-import { memo, useState, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useSize } from '../ui/useSize';
 import { ChartAxes } from './ChartAxes';
 import { ChartDot } from './ChartDot';
 import {
@@ -32,11 +33,7 @@ export const MeasureChart = memo(function MeasureChart({
   isLive,
   ...data
 }: Props): ReactNode {
-  const [size, setSize] = useState<{ width: number; height: number } | null>(null);
-  // A hidden screen may report no width.
-  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    if (layout.width > 0) setSize(layout);
-  };
+  const [size, onLayout] = useSize();
   return (
     <View
       accessible

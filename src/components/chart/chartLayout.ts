@@ -5,6 +5,7 @@ import type { Measure } from '../../domain/ride/types';
 import type { Units } from '../../domain/settings';
 import { formatNumber } from '../../lib/format';
 import { SCALES } from '../../lib/units';
+import { figureWidth } from '../ui/figureSize';
 import { distanceTickLabel, timeTickLabel } from './chartWording';
 
 export interface ChartData {
@@ -47,9 +48,6 @@ export const LINE_HEIGHT_EM = 1.3;
 /** Room around the plot for the widest line and the dot on it. */
 export const PLOT_MARGIN = 9;
 
-/** Inter's tabular digit, rounded up. Labels are no wider than this for each character. */
-const GLYPH_EM = 0.66;
-
 const MAX_SECTIONS = 5;
 
 /** Rounding can make a step 2.5 times as long, so asking for fewer than three could leave none. */
@@ -65,31 +63,47 @@ export function minChartHeight(fontPt: number): number {
   return 80 + 6 * fontPt;
 }
 
-export function layOutChart(data: ChartData, { width, height, fontPt }: ChartFrame): ChartLayout {
-  const { perSi } = SCALES[data.measure][data.units];
-  const lineHeight = fontPt * LINE_HEIGHT_EM;
-  const widthOf = (label: string): number => Math.ceil(label.length * GLYPH_EM * fontPt);
+/** The half em is for the capitals of day names, and keeps neighbours apart. */
+function widthOf(label: string, fontPt: number): number {
+  return figureWidth({ value: label, unit: '' }, fontPt) + fontPt / 2;
+}
 
+type YAxis = Omit<ChartLayout['plot'], 'right'> & Pick<ChartLayout, 'yTicks' | 'toY'>;
+
+/** A round axis for `values`, in their own unit, and the edges that its labels leave the plot. */
+export function layOutYAxis(values: Range, maxSections: number, frame: ChartFrame): YAxis {
+  const lineHeight = frame.fontPt * LINE_HEIGHT_EM;
   const top = Math.ceil(Math.max(PLOT_MARGIN, lineHeight / 2));
-  const bottom = Math.floor(height - lineHeight - top);
-  const sections = Math.min(MAX_SECTIONS, Math.floor((bottom - top) / (1.4 * lineHeight)));
-  const values = valueRange(data);
-  const y = roundAxis({ min: values.min * perSi, max: values.max * perSi }, sections);
-  const shownToY = (shown: number): number => bottom - shareOf(y, shown) * (bottom - top);
-  const yTicks = y.ticks.map((tick) => ({ at: shownToY(tick), label: formatNumber(tick) }));
+  const bottom = Math.floor(frame.height - lineHeight - top);
+  const sections = Math.min(maxSections, Math.floor((bottom - top) / (1.4 * lineHeight)));
+  const axis = roundAxis(values, sections);
+  const toY = (value: number): number => bottom - shareOf(axis, value) * (bottom - top);
+  const yTicks = axis.ticks.map((tick) => ({ at: toY(tick), label: formatNumber(tick) }));
+  const widest = Math.max(...yTicks.map(({ label }) => widthOf(label, frame.fontPt)));
+  return { left: Math.ceil(widest) + PLOT_MARGIN, top, bottom, yTicks, toY };
+}
 
-  const left = Math.max(...yTicks.map(({ label }) => widthOf(label))) + PLOT_MARGIN;
+/** Centres a label beneath its tick, as far as the chart's edges allow. */
+export function placeXTick(at: number, label: string, { width, fontPt }: ChartFrame): XTick {
+  const labelWidth = widthOf(label, fontPt);
+  return { at, label, labelWidth, labelLeft: clamp(at - labelWidth / 2, 0, width - labelWidth) };
+}
+
+export function layOutChart(data: ChartData, frame: ChartFrame): ChartLayout {
+  const { width, fontPt } = frame;
+  const { perSi } = SCALES[data.measure][data.units];
+  const { min, max } = valueRange(data);
+  const shown = { min: min * perSi, max: max * perSi };
+  const { left, top, bottom, yTicks, toY } = layOutYAxis(shown, MAX_SECTIONS, frame);
   const right = width - PLOT_MARGIN;
   const lastX = data.points[data.points.length - 1]?.x ?? 0;
   const xRange = data.xRange ?? { min: 0, max: Math.max(lastX, LEAST_X_RANGE) };
   const toX = (x: number): number => left + shareOf(xRange, x) * (right - left);
 
   function fitXTicks(count: number): XTick[] {
-    const ticks = xTicksOf(data, xRange, count).map(({ at, label }) => {
-      const labelWidth = widthOf(label);
-      const labelLeft = clamp(toX(at) - labelWidth / 2, 0, width - labelWidth);
-      return { at: toX(at), label, labelLeft, labelWidth };
-    });
+    const ticks = xTicksOf(data, xRange, count).map(({ at, label }) =>
+      placeXTick(toX(at), label, frame),
+    );
     const [first, second] = ticks;
     const needed = Math.max(...ticks.map(({ labelWidth }) => labelWidth)) + fontPt;
     const isCrowded = first && second && second.at - first.at < needed;
@@ -101,7 +115,7 @@ export function layOutChart(data: ChartData, { width, height, fontPt }: ChartFra
     yTicks,
     xTicks: fitXTicks(X_STEPS.max),
     toX,
-    toY: (siValue) => shownToY(siValue * perSi),
+    toY: (siValue) => toY(siValue * perSi),
   };
 }
 

@@ -1,20 +1,26 @@
 import { secondsInHour } from 'date-fns/constants';
 import type { ChartPoint } from '../../domain/chart/peakSummary';
 import type { Units } from '../../domain/settings';
-import { durationOf, quantityOf, twoDigits, withUnit, type Quantity } from '../../lib/format';
+import {
+  durationOf,
+  formatHoursAndMinutes,
+  quantityOf,
+  withUnit,
+  type Quantity,
+} from '../../lib/format';
 import { SCALES } from '../../lib/units';
 import type { ChartData } from './chartLayout';
 
 const TITLES = { speed: 'Speed chart', elevation: 'Elevation chart' };
 
-/** "30 s", "15 min" or "1 h 30": a bare "1:30" could be minutes or hours. */
+/** "30 s", "15 min" or "1 h 30". */
 export function timeTickLabel(atS: number, stepS: number): string {
   if (atS === 0) return '0';
   if (stepS < 60) return `${atS} s`;
   const hours = Math.floor(atS / secondsInHour);
   const minutes = (atS / 60) % 60;
   if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${twoDigits(minutes)}`;
+  return minutes === 0 ? `${hours} h` : formatHoursAndMinutes(hours, minutes);
 }
 
 export function distanceTickLabel(atM: number, units: Units): string {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { explain, type FailureKind } from '../../lib/failures';
 import type { ColorName } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { ThemedText } from './ThemedText';
@@ -22,7 +23,7 @@ interface Props {
   action?: { label: string; onPress(): void };
 }
 
-/** A message that stays in place. Spread a failure's wording into it. */
+/** A message that stays in place. */
 export function Banner({ tone, title, advice, action }: Props): ReactNode {
   const { ink, tint, icon } = TONES[tone];
   return (
@@ -43,6 +44,16 @@ export function Banner({ tone, title, advice, action }: Props): ReactNode {
       )}
     </View>
   );
+}
+
+interface FailureProps extends Pick<Props, 'action'> {
+  error: unknown;
+  otherwise?: FailureKind;
+}
+
+/** Shows nothing while there is no error. */
+export function FailureBanner({ error, otherwise = 'not-saved', action }: FailureProps): ReactNode {
+  return error ? <Banner tone="danger" {...explain(error, otherwise)} action={action} /> : null;
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -10,6 +10,8 @@ export interface IconRowProps extends Omit<TouchableProps, 'children' | 'style'>
   title: ReactNode;
   detail?: string;
   trailing?: ReactNode;
+  /** Shows that the row leads on. `trailing` takes its place. */
+  hasChevron?: boolean;
   isDanger?: boolean;
 }
 
@@ -19,6 +21,7 @@ export function IconRow({
   title,
   detail,
   trailing,
+  hasChevron = false,
   isDanger = false,
   ...control
 }: IconRowProps): ReactNode {
@@ -37,7 +40,7 @@ export function IconRow({
           </ThemedText>
         )}
       </View>
-      {trailing}
+      {trailing ?? (hasChevron && <Icon name="chevron-forward" size={18} color="quiet" />)}
     </>
   );
   if (!control.onPress) return <View style={styles.row}>{content}</View>;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { clamp } from '../../domain/numbers';
 import type { Quantity } from '../../lib/format';
@@ -20,6 +20,9 @@ interface Props {
   isOnNavy?: boolean;
 }
 
+/** The size of a lesser figure, as a share of the main font size. */
+export const STAT_SCALE = 0.65;
+
 const GAP = METRICS.space.sm;
 const LABEL_LETTER_WIDTH = 8.7;
 
@@ -31,28 +34,35 @@ export function StatGrid({ stats, pt, maxColumns, isOnNavy = false }: Props): Re
     ...stats.map((stat) => Math.max(figureWidth(stat, pt), stat.label.length * LABEL_LETTER_WIDTH)),
   );
   const columns = clamp(Math.floor(width / (widest + GAP)), 1, maxColumns);
-  const quiet = isOnNavy ? 'navyQuiet' : 'quiet';
   return (
     <View onLayout={onLayout} style={styles.grid}>
-      {stats.map(({ label, value, unit, spoken }) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label} ${spoken}`}
+      {stats.map((stat) => (
+        <StatCell
+          key={stat.label}
+          stat={stat}
+          pt={pt}
+          maxWidth={width / columns}
+          isOnNavy={isOnNavy}
           style={styles.cell(columns)}
-        >
-          <Overline color={quiet}>{label}</Overline>
-          <Figure
-            value={value}
-            unit={unit}
-            pt={pt}
-            maxWidth={width / columns}
-            color={isOnNavy ? 'onFill' : 'text'}
-            unitColor={quiet}
-          />
-        </View>
+        />
       ))}
+    </View>
+  );
+}
+
+interface CellProps extends Pick<Props, 'pt' | 'isOnNavy'>, Pick<ViewProps, 'style'> {
+  stat: Stat;
+  maxWidth?: number;
+}
+
+export function StatCell({ stat, isOnNavy, style, ...size }: CellProps): ReactNode {
+  const { label, value, unit, spoken } = stat;
+  const quiet = isOnNavy ? 'navyQuiet' : 'quiet';
+  const color = isOnNavy ? 'onFill' : 'text';
+  return (
+    <View accessible role="group" aria-label={`${label} ${spoken}`} style={style}>
+      <Overline color={quiet}>{label}</Overline>
+      <Figure value={value} unit={unit} color={color} unitColor={quiet} {...size} />
     </View>
   );
 }

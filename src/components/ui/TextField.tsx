@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { View, type TextInputProps } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import type { ColorName } from '../../theme/tokens';
-import { MAX_TEXT_SCALE, ThemedText } from './ThemedText';
+import { ThemedInput } from './ThemedInput';
+import { ThemedText } from './ThemedText';
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -12,7 +13,6 @@ interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
 }
 
 export function TextField({ label, hint, error, ...input }: Props): ReactNode {
-  const { theme } = useUnistyles();
   const [isFocused, setIsFocused] = useState(false);
   const restingEdge = isFocused ? 'accent' : 'hairline';
   return (
@@ -20,11 +20,8 @@ export function TextField({ label, hint, error, ...input }: Props): ReactNode {
       <ThemedText size="label" medium aria-hidden>
         {label}
       </ThemedText>
-      <TextInput
+      <ThemedInput
         aria-label={label}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        placeholderTextColor={theme.colors.quiet}
-        keyboardAppearance={theme.scheme === 'night' ? 'dark' : 'light'}
         returnKeyType="done"
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -52,11 +49,6 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.control,
     borderWidth: 1.5,
     borderColor: theme.colors[edge],
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     backgroundColor: theme.colors.field,
-    color: theme.colors.text,
-    fontFamily: theme.fontFamily.regular,
-    fontSize: theme.fontSize.body,
   }),
 }));

@@ -12,19 +12,22 @@ interface Props extends TextProps {
   size?: TextSize;
   color?: ColorName;
   medium?: boolean;
+  /** Digits of one width, so that a changing number holds still. */
+  tabular?: boolean;
 }
 
 export function ThemedText({
   size = 'body',
   color = 'text',
   medium = false,
+  tabular = false,
   style,
   ...rest
 }: Props): ReactNode {
   return (
     <Text
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={[styles.text(size, color, medium), style]}
+      style={[styles.text(size, color, medium), tabular && styles.tabular, style]}
       {...rest}
     />
   );
@@ -44,5 +47,6 @@ const styles = StyleSheet.create((theme) => ({
     fontSize: theme.fontSize[size],
     lineHeight: Math.round(theme.fontSize[size] * 1.3),
   }),
+  tabular: { fontVariant: ['tabular-nums'] },
   overline: { textTransform: 'uppercase', letterSpacing: 1 },
 }));

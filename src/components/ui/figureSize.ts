@@ -1,5 +1,6 @@
 import { clamp } from '../../domain/numbers';
 import type { Quantity } from '../../lib/format';
+import { METRICS } from '../../theme/tokens';
 
 // Widths of Inter's glyphs in ems, rounded up. Tabular digits all have the same one.
 const DIGIT_EM = 0.65;
@@ -9,6 +10,7 @@ const WIDE_EM = 1;
 
 export const FIGURE_TRACKING_EM = -0.03;
 export const UNIT_GAP = 5;
+export const SMALLEST_PT = METRICS.fontSize.caption;
 
 type Shown = Pick<Quantity, 'value' | 'unit'>;
 
@@ -22,8 +24,13 @@ function emsOf(text: string): number {
   return ems;
 }
 
+/** A share of a font size, but never too small to read. */
+export function scaledPt(pt: number, scale: number): number {
+  return Math.max(SMALLEST_PT, Math.round(pt * scale));
+}
+
 export function unitPtFor(figurePt: number): number {
-  return clamp(Math.round(figurePt * 0.4), 12, 18);
+  return Math.min(scaledPt(figurePt, 0.4), METRICS.fontSize.heading);
 }
 
 function valueEms(value: string): number {

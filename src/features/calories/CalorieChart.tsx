@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ChartAxes } from '../../components/chart/ChartAxes';
+import { ChartRail } from '../../components/chart/ChartRail';
 import { ChartText } from '../../components/chart/ChartText';
 import { ThemedText } from '../../components/ui/ThemedText';
+import { useSize } from '../../components/ui/useSize';
 import { clamp } from '../../domain/numbers';
 import { useSetting } from '../../hooks/useSetting';
 import { withUnit } from '../../lib/format';
@@ -22,43 +24,36 @@ interface Props {
 export function CalorieChart({ history, emptyAdvice }: Props): ReactNode {
   const { span, bars } = history;
   const fontPt = useSetting('trendFontPt');
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [size, onLayout] = useSize();
   const [chosenEpochMs, setChosenEpochMs] = useState<number | null>(null);
   const chosen = barReadingOf(history, chosenEpochMs);
-  const frame = { ...size, fontPt };
+  const frame = { width: 0, height: 0, ...size, fontPt };
   const layout = layOutBars(span, bars, frame);
   const { plot, pitch } = layout;
   const chosenX = layout.toX(chosen.index);
   // Any larger and a long day's value would take two lines on a small phone.
   const valuePt = clamp(fontPt, METRICS.fontSize.label, METRICS.fontSize.heading);
-  const isLaidOut = size.width > 0;
+  const isLaidOut = size !== null;
   const isReadable = isLaidOut && emptyAdvice === null;
-
-  function measure({ nativeEvent }: LayoutChangeEvent): void {
-    if (nativeEvent.layout.width > 0) setSize(nativeEvent.layout);
-  }
 
   return (
     <>
-      {/* The spacers keep the value over its bar, and inside the card. */}
       {isReadable && (
-        <View aria-hidden style={styles.rail}>
-          <View style={{ flexGrow: chosenX }} />
+        <ChartRail aria-hidden x={chosenX} width={frame.width}>
           <View style={styles.pill}>
             <ChartText pt={valuePt}>{chosen.name}</ChartText>
             <ChartText pt={valuePt} color="text" medium>
               {withUnit(chosen.energy)}
             </ChartText>
           </View>
-          <View style={{ flexGrow: size.width - chosenX }} />
-        </View>
+        </ChartRail>
       )}
-      <View onLayout={measure} style={styles.chart(fontPt)}>
+      <View onLayout={onLayout} style={styles.chart(fontPt)}>
         {isReadable && (
           <View
             style={[
               styles.lane,
-              { left: chosenX - pitch / 2, width: pitch, bottom: size.height - plot.bottom },
+              { left: chosenX - pitch / 2, width: pitch, bottom: frame.height - plot.bottom },
             ]}
           />
         )}
@@ -83,7 +78,6 @@ export function CalorieChart({ history, emptyAdvice }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  rail: { flexDirection: 'row' },
   pill: {
     flexShrink: 1,
     flexDirection: 'row',

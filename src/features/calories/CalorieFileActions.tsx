@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/ui/ActionButton';
-import { Banner } from '../../components/ui/Banner';
+import { FailureBanner } from '../../components/ui/Banner';
 import { useServices } from '../../hooks/useServices';
-import { explain } from '../../lib/failures';
 
 export function CalorieFileActions(): ReactNode {
   const { calories, notices, ports } = useServices();
@@ -16,18 +15,15 @@ export function CalorieFileActions(): ReactNode {
     onError: (error) => notices.fail(error, 'file-not-exported'),
   });
   const importing = useMutation({ mutationFn: calories.pickAndImport });
-  const refusal = importing.isError && explain(importing.error, 'file-unreadable');
 
   return (
     <>
       {/* Not a toast: the rider needs time to note the line that it names. */}
-      {refusal && (
-        <Banner
-          tone="danger"
-          {...refusal}
-          action={{ label: 'Dismiss', onPress: importing.reset }}
-        />
-      )}
+      <FailureBanner
+        error={importing.error}
+        otherwise="file-unreadable"
+        action={{ label: 'Dismiss', onPress: importing.reset }}
+      />
       <ActionButton
         icon="share-outline"
         label="Export calorie text"
@@ -37,8 +33,8 @@ export function CalorieFileActions(): ReactNode {
       {ports.files.saveCopy && (
         <ActionButton
           look="quiet"
-          icon="folder-outline"
-          label="Save to a folder"
+          icon="folder-open-outline"
+          label="Save a copy to a folder"
           disabled={exporting.isPending}
           onPress={() => exporting.mutate('folder')}
         />

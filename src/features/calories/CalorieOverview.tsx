@@ -1,10 +1,10 @@
 import { memo, useState, type ReactNode } from 'react';
 import { Card } from '../../components/ui/Card';
+import { scaledPt } from '../../components/ui/figureSize';
 import { Loaded } from '../../components/ui/Loaded';
 import { Segments } from '../../components/ui/Segments';
-import { StatGrid } from '../../components/ui/StatGrid';
+import { STAT_SCALE, StatGrid } from '../../components/ui/StatGrid';
 import type { Period, Span } from '../../domain/calories/periods';
-import { SETTING_RANGES } from '../../domain/settings';
 import { useSetting } from '../../hooks/useSetting';
 import type { CalorieHistory } from '../../services/calories/calorieService';
 import { CalorieChart } from './CalorieChart';
@@ -17,9 +17,6 @@ const SPANS: readonly { value: Span; label: string }[] = [
   { value: 'week', label: 'Week' },
   { value: 'month', label: 'Month' },
 ];
-
-/** As a share of the main font size. */
-const STAT_SCALE = 0.65;
 
 const GROW = { flexGrow: 1 };
 
@@ -48,8 +45,7 @@ interface CardsProps {
 
 const HistoryCards = memo(function HistoryCards({ history, onPeriod }: CardsProps): ReactNode {
   const reading = historyReadingOf(history);
-  const mainFontPt = useSetting('mainFontPt');
-  const statPt = Math.max(SETTING_RANGES.mainFontPt.min, Math.round(mainFontPt * STAT_SCALE));
+  const statPt = scaledPt(useSetting('mainFontPt'), STAT_SCALE);
   return (
     <>
       <Card style={GROW}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Figure } from '../../components/ui/Figure';
-import { figureWidth } from '../../components/ui/figureSize';
+import { figureWidth, scaledPt } from '../../components/ui/figureSize';
 import { RoundButton } from '../../components/ui/RoundButton';
 import { Overline } from '../../components/ui/ThemedText';
 import { useWidth } from '../../components/ui/useSize';
@@ -39,7 +39,7 @@ export function PeriodHeader({ period: { span, stepsBack }, reading, onPeriod }:
         <Figure
           value={total.value}
           unit={total.unit}
-          pt={Math.round(mainFontPt * TOTAL_SCALE)}
+          pt={scaledPt(mainFontPt, TOTAL_SCALE)}
           maxWidth={isBelow ? width : width - buttonsWidth}
         />
       </View>

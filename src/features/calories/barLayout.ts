@@ -1,16 +1,12 @@
 import { format } from 'date-fns/format';
 import {
-  LINE_HEIGHT_EM,
-  PLOT_MARGIN,
+  layOutYAxis,
+  placeXTick,
   type ChartFrame,
   type ChartLayout,
 } from '../../components/chart/chartLayout';
-import { figureWidth } from '../../components/ui/figureSize';
 import type { Span } from '../../domain/calories/periods';
 import type { CalorieBar } from '../../domain/calories/summary';
-import { roundAxis } from '../../domain/chart/axis';
-import { clamp } from '../../domain/numbers';
-import { formatNumber } from '../../lib/format';
 
 /** `toX` takes a bar's index to its middle, and `toY` takes kcal. */
 export interface BarLayout extends ChartLayout {
@@ -42,19 +38,9 @@ const LABELLINGS: Record<Span, { pattern: string; every: number }[]> = {
 };
 
 export function layOutBars(span: Span, bars: readonly CalorieBar[], frame: ChartFrame): BarLayout {
-  const { width, height, fontPt } = frame;
-  // The half em is for the capitals of day names, and keeps neighbours apart.
-  const widthOf = (value: string): number => figureWidth({ value, unit: '' }, fontPt) + fontPt / 2;
-  const lineHeight = fontPt * LINE_HEIGHT_EM;
-  const top = Math.ceil(lineHeight / 2);
-  const bottom = Math.floor(height - lineHeight - Math.max(top, PLOT_MARGIN));
-
-  const highest = Math.max(LEAST_AXIS_KCAL, ...bars.map(({ kcal }) => kcal));
-  const axis = roundAxis({ min: 0, max: highest }, MAX_SECTIONS);
-  const toY = (kcal: number): number => bottom - (kcal / axis.max) * (bottom - top);
-  const yTicks = axis.ticks.map((kcal) => ({ at: toY(kcal), label: formatNumber(kcal) }));
-
-  const left = Math.ceil(widthOf(formatNumber(axis.max))) + PLOT_MARGIN;
+  const { width } = frame;
+  const max = Math.max(LEAST_AXIS_KCAL, ...bars.map(({ kcal }) => kcal));
+  const { left, top, bottom, yTicks, toY } = layOutYAxis({ min: 0, max }, MAX_SECTIONS, frame);
   const pitch = (width - left) / bars.length;
   const toX = (index: number): number => left + (index + 0.5) * pitch;
 
@@ -63,9 +49,7 @@ export function layOutBars(span: Span, bars: readonly CalorieBar[], frame: Chart
       const count = span === 'hours' ? new Date(startEpochMs).getHours() : index;
       if (count % every !== 0) return [];
       const label = format(startEpochMs, pattern);
-      const labelWidth = widthOf(label);
-      const labelLeft = clamp(toX(index) - labelWidth / 2, 0, width - labelWidth);
-      return { at: toX(index), label, labelLeft, labelWidth };
+      return placeXTick(toX(index), label, frame);
     });
     // An hour comes round twice when the clocks change.
     return ticks.filter((tick) => tick === ticks.find(({ label }) => label === tick.label));

@@ -3,7 +3,7 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { isSameYear } from 'date-fns/isSameYear';
 import type { Stat } from '../../components/ui/StatGrid';
 import { summarise, type CalorieSummary } from '../../domain/calories/summary';
-import { energyOf, formatNumber, type Quantity } from '../../lib/format';
+import { energyOf, tallyOf, type Quantity } from '../../lib/format';
 import type { CalorieHistory } from '../../services/calories/calorieService';
 
 export interface HistoryReading {
@@ -62,7 +62,7 @@ function dayStats({ totalKcal, bestKcal, activeCount, begunCount }: CalorieSumma
   return [
     energyStat('Daily avg', totalKcal / begunCount),
     energyStat('Best day', bestKcal),
-    countStat('Ride days', activeCount),
+    { label: 'Ride days', ...tallyOf(activeCount) },
   ];
 }
 
@@ -71,14 +71,10 @@ function hourStats({ totalKcal, bestKcal, activeCount }: CalorieSummary): Stat[]
   return [
     energyStat('Avg hour', totalKcal / Math.max(1, activeCount)),
     energyStat('Best hour', bestKcal),
-    countStat('Ride hours', activeCount),
+    { label: 'Ride hours', ...tallyOf(activeCount) },
   ];
 }
 
 function energyStat(label: string, kcal: number): Stat {
   return { ...energyOf(kcal), unit: '', label };
-}
-
-function countStat(label: string, count: number): Stat {
-  return { label, value: formatNumber(count), unit: '', spoken: formatNumber(count) };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Card } from '../../components/ui/Card';
@@ -39,20 +39,24 @@ export function DistanceTile({ layout }: { layout: TileLayout }): ReactNode {
 export function ElevationTile({ layout }: { layout: TileLayout }): ReactNode {
   const units = useSetting('units');
   const note = useLive((live) => describeClimb(live, units));
-  return <Tile {...useTrend('elevation')} note={note} layout={layout} />;
+  return (
+    <Tile {...useTrend('elevation')} note={note} layout={layout}>
+      <TrendCaption measure="elevation" size="caption" />
+    </Tile>
+  );
 }
 
-interface TileProps extends TileReading {
+interface TileProps extends TileReading, PropsWithChildren {
   layout: TileLayout;
   shape?: ArrowShape;
 }
 
-function Tile({ label, value, unit, spoken, note, shape, layout }: TileProps): ReactNode {
+function Tile({ label, value, unit, spoken, note, shape, layout, children }: TileProps): ReactNode {
   const pt = useSetting('mainFontPt');
   const arrowSize = clamp(pt + 4, LEAST_ARROW, 64);
   const maxWidth = layout.innerWidth - (shape ? arrowSize + ARROW_GAP : 0);
   return (
-    <Card style={styles.tile(layout.columns, layout.padding)}>
+    <Card style={styles.tile(layout)}>
       <View accessible role="group" aria-label={`${label} ${spoken}`}>
         <Overline>{label}</Overline>
         <View style={styles.line}>
@@ -60,7 +64,7 @@ function Tile({ label, value, unit, spoken, note, shape, layout }: TileProps): R
           {shape && <TrendArrow shape={shape} size={arrowSize} />}
         </View>
       </View>
-      {shape && <TrendCaption measure="elevation" size="caption" />}
+      {children}
       <ThemedText size="caption" color="quiet">
         {note}
       </ThemedText>
@@ -69,11 +73,11 @@ function Tile({ label, value, unit, spoken, note, shape, layout }: TileProps): R
 }
 
 const styles = StyleSheet.create((theme) => ({
-  tile: (columns: number, padding: number) => ({
+  tile: ({ columns, isNarrow, padding }: TileLayout) => ({
     flexGrow: 1,
     flexBasis: columns === 2 ? 0 : 'auto',
     // Notes wrap on a narrow phone, and centring would put neighbours' figures out of line.
-    justifyContent: padding < theme.space.lg ? 'flex-start' : 'center',
+    justifyContent: isNarrow ? 'flex-start' : 'center',
     paddingHorizontal: padding,
     paddingVertical: theme.space.sm,
   }),

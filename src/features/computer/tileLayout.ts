@@ -5,6 +5,7 @@ export const TILE_GAP = METRICS.space.sm;
 
 export interface TileLayout {
   columns: 1 | 2;
+  isNarrow: boolean;
   padding: number;
   innerWidth: number;
 }
@@ -18,10 +19,11 @@ const NARROW_WIDTH = 340;
 
 /** Depends on no live value, so the tiles never reflow in the middle of a ride. */
 export function layOutTiles(width: number, mainFontPt: number): TileLayout {
-  const padding = width < NARROW_WIDTH ? METRICS.space.md : METRICS.space.lg;
+  const isNarrow = width < NARROW_WIDTH;
+  const padding = isNarrow ? METRICS.space.md : METRICS.space.lg;
   const rim = 2 * (padding + 1);
   const halfWidth = (width - TILE_GAP) / 2 - rim;
   return fitFigurePt(USUAL_FIGURE, mainFontPt, halfWidth) >= mainFontPt * LEAST_SHARE
-    ? { columns: 2, padding, innerWidth: halfWidth }
-    : { columns: 1, padding, innerWidth: width - rim };
+    ? { columns: 2, isNarrow, padding, innerWidth: halfWidth }
+    : { columns: 1, isNarrow, padding, innerWidth: width - rim };
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { RoundButton } from '../../components/ui/RoundButton';
 import { useStoreInView } from '../../hooks/useInView';
 import { useServices } from '../../hooks/useServices';
+import { WAITING_FOR_GPS } from '../../lib/format';
 import { CompassButton } from './CompassButton';
 import { readMapButtons } from './mapButtonStates';
 
@@ -14,8 +15,7 @@ export function MapButtons({ isRow }: { isRow: boolean }): ReactNode {
 
   function centreOnRider(): void {
     void settings.update({ tracking: true });
-    if (isWaiting)
-      notices.tell('Waiting for GPS', 'The map will centre on you once you are found.');
+    if (isWaiting) notices.tell(WAITING_FOR_GPS, 'The map will centre on you once you are found.');
   }
 
   return (

@@ -6,12 +6,11 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Card } from '../../components/ui/Card';
 import { Divided } from '../../components/ui/Divided';
 import { IconRow } from '../../components/ui/IconRow';
-import { SwitchRow } from '../../components/ui/SwitchRow';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useInView } from '../../hooks/useInView';
 import { useServices } from '../../hooks/useServices';
-import { useSetting } from '../../hooks/useSetting';
+import { SettingSwitch } from '../options/SettingSwitch';
 import type { PoiStep } from '../pois/poiStep';
-import { useBackButton } from '../../hooks/useBackButton';
 
 const WIDTH = 288;
 
@@ -28,7 +27,7 @@ interface Props {
 
 /** A popover rather than a sheet, because iOS cannot open a POI sheet while another closes. */
 export function MapMenu({ onPoiStep, onClose }: Props): ReactNode {
-  const { map, settings } = useServices();
+  const { map } = useServices();
   const navigation = useNavigation();
   const isInView = useInView();
 
@@ -37,12 +36,10 @@ export function MapMenu({ onPoiStep, onClose }: Props): ReactNode {
     if (!isInView) onClose();
   }, [isInView, onClose]);
 
-  const closeAnd =
-    <Args extends unknown[]>(act: (...args: Args) => unknown) =>
-    (...args: Args): void => {
-      onClose();
-      act(...args);
-    };
+  const closeAnd = (act: () => void) => (): void => {
+    onClose();
+    act();
+  };
 
   return (
     <View role="dialog" aria-label="Map menu" style={styles.stage} onAccessibilityEscape={onClose}>
@@ -50,18 +47,8 @@ export function MapMenu({ onPoiStep, onClose }: Props): ReactNode {
       <Card style={styles.card(useSafeAreaInsets().top)}>
         <ScrollView>
           <Divided>
-            <SwitchRow
-              icon="navigate-outline"
-              title="Tracking"
-              isOn={useSetting('tracking')}
-              onChange={closeAnd((tracking) => settings.update({ tracking }))}
-            />
-            <SwitchRow
-              icon="search-outline"
-              title="Show search"
-              isOn={useSetting('showSearch')}
-              onChange={closeAnd((showSearch) => settings.update({ showSearch }))}
-            />
+            <SettingSwitch name="tracking" onChanged={onClose} />
+            <SettingSwitch name="showSearch" onChanged={onClose} />
             <IconRow
               icon="scan-outline"
               title="Show whole ride"

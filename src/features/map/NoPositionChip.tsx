@@ -5,6 +5,7 @@ import { Chip } from '../../components/ui/Chip';
 import { Icon } from '../../components/ui/Icon';
 import { ThemedText } from '../../components/ui/ThemedText';
 import { useLive } from '../../hooks/useLive';
+import { WAITING_FOR_GPS } from '../../lib/format';
 import { useRideWarning } from '../ride/useRideWarning';
 
 /** Says why the map has no dot, and leads to Computer, where the remedy is. */
@@ -22,7 +23,7 @@ export function NoPositionChip(): ReactNode {
     >
       <Icon name={warning ? 'warning' : 'locate'} size={18} color={ink} />
       <ThemedText size="label" medium color={ink} style={styles.words}>
-        {warning?.brief ?? 'Finding your position'}
+        {warning?.brief ?? WAITING_FOR_GPS}
       </ThemedText>
     </Chip>
   );

@@ -1,4 +1,4 @@
-import { figureWidth } from '../../components/ui/figureSize';
+import { figureWidth, scaledPt, SMALLEST_PT } from '../../components/ui/figureSize';
 import { clamp } from '../../domain/numbers';
 import { METRICS } from '../../theme/tokens';
 
@@ -19,8 +19,6 @@ const LARGEST_IN_A_ROW_PT = 34;
 
 const SHARE_BESIDE_SPEED = 0.55;
 
-const SMALLEST_PT = 12;
-
 /** Room is kept for these, so that the size holds still as a ride gains its usual digits. */
 export const USUAL_VALUES: Values = { speed: '00.0', distance: '00.00', elevation: '000' };
 
@@ -32,7 +30,7 @@ export function arrowSizeFor(pt: number): number {
 
 /** `width` is the room inside the strip's padding. */
 export function stripLayout(values: Values, mainFontPt: number, width: number): StripLayout {
-  const wantedPt = Math.max(SMALLEST_PT, Math.round(mainFontPt * SHARE_OF_MAIN_FONT));
+  const wantedPt = scaledPt(mainFontPt, SHARE_OF_MAIN_FONT);
   const isStacked = wantedPt > LARGEST_IN_A_ROW_PT;
 
   function widthOf(name: keyof Values, pt: number, hasArrow: boolean): number {

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../components/ui/Icon';
 import { IconRow } from '../../components/ui/IconRow';
 import { Sheet } from '../../components/ui/Sheet';
 import { ThemedText } from '../../components/ui/ThemedText';
@@ -20,7 +19,7 @@ export function AboutOptions(): ReactNode {
             key={page.title}
             icon={page.icon}
             title={page.title}
-            trailing={<Icon name="chevron-forward" size={18} color="quiet" />}
+            hasChevron
             onPress={() => setOpenPage(page)}
           />
         ))}

@@ -1,30 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { Icon } from '../../components/ui/Icon';
 import { IconRow } from '../../components/ui/IconRow';
-import { SwitchRow } from '../../components/ui/SwitchRow';
 import { DEFAULT_SEARCH_SERVER, readServerAddress } from '../../domain/search/server';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
+import { TypingSheet } from '../forms/TypingSheet';
 import { OptionGroup } from './OptionGroup';
-import { TypingSheet } from './TypingSheet';
+import { SettingSwitch } from './SettingSwitch';
 
 export function MapOptions(): ReactNode {
-  const { settings } = useServices();
   return (
     <OptionGroup title="Map">
-      <SwitchRow
-        icon="navigate-outline"
-        title="Tracking"
-        detail="Keep the map on my position"
-        isOn={useSetting('tracking')}
-        onChange={(tracking) => settings.update({ tracking })}
-      />
-      <SwitchRow
-        icon="search-outline"
-        title="Show search"
-        isOn={useSetting('showSearch')}
-        onChange={(showSearch) => settings.update({ showSearch })}
-      />
+      <SettingSwitch name="tracking" detail="Keep the map on my position" />
+      <SettingSwitch name="showSearch" />
       <SearchServerRow />
     </OptionGroup>
   );
@@ -35,20 +22,13 @@ function SearchServerRow(): ReactNode {
   const server = useSetting('searchServer');
   const [isTyping, setIsTyping] = useState(false);
 
-  function save(text: string): string | null {
-    const typed = readServerAddress(text);
-    if (typed.kind === 'refused') return typed.reason;
-    void settings.update({ searchServer: typed.value });
-    return null;
-  }
-
   return (
     <>
       <IconRow
         icon="server-outline"
         title="Search server"
         detail={(server ?? DEFAULT_SEARCH_SERVER).replace('https://', '')}
-        trailing={<Icon name="chevron-forward" size={18} color="quiet" />}
+        hasChevron
         onPress={() => setIsTyping(true)}
       />
       {isTyping && (
@@ -64,7 +44,8 @@ function SearchServerRow(): ReactNode {
           }}
           initialText={server ?? ''}
           hintFor={() => 'Leave it empty to use OpenStreetMap’s.'}
-          onSave={save}
+          read={readServerAddress}
+          save={(searchServer) => settings.update({ searchServer })}
           onClose={() => setIsTyping(false)}
         />
       )}

@@ -6,6 +6,7 @@ import { MAX_TEXT_SCALE, ThemedText } from '../../components/ui/ThemedText';
 import { Touchable } from '../../components/ui/Touchable';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
+import { TypingSheet } from '../forms/TypingSheet';
 import {
   describeRange,
   NUMBER_SETTINGS,
@@ -13,7 +14,6 @@ import {
   type NumberSetting,
 } from './numberSettings';
 import { StepButton } from './StepButton';
-import { TypingSheet } from './TypingSheet';
 
 /** With less room than this for the badge and title, the stepper drops below them. */
 const LEAST_TITLE_WIDTH = 140;
@@ -36,13 +36,6 @@ export function StepperRow({ name, convert }: Props): ReactNode {
     return `${typed.value} ${unit} is ${convert(typed.value)}`;
   }
 
-  function save(text: string): string | null {
-    const typed = readTypedNumber(name, text);
-    if (typed.kind === 'refused') return typed.reason;
-    void settings.update({ [name]: typed.value });
-    return null;
-  }
-
   return (
     <View style={styles.row}>
       <View style={styles.title}>
@@ -57,7 +50,7 @@ export function StepperRow({ name, convert }: Props): ReactNode {
           onPress={() => setIsTyping(true)}
           style={styles.value}
         >
-          <ThemedText size="label" medium style={styles.digits}>
+          <ThemedText size="label" medium tabular>
             {value} {unit}
           </ThemedText>
         </Touchable>
@@ -74,7 +67,8 @@ export function StepperRow({ name, convert }: Props): ReactNode {
           }}
           initialText={String(value)}
           hintFor={hintFor}
-          onSave={save}
+          read={(text) => readTypedNumber(name, text)}
+          save={(typed) => settings.update({ [name]: typed })}
           onClose={() => setIsTyping(false)}
         />
       )}
@@ -108,5 +102,4 @@ const styles = StyleSheet.create((theme, runtime) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  digits: { fontVariant: ['tabular-nums'] },
 }));

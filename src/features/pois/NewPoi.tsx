@@ -7,14 +7,15 @@ import { formatCoordinates, MAX_PASTED_LENGTH } from '../../domain/coordinates';
 import type { LatLon } from '../../domain/geo';
 import { useLive } from '../../hooks/useLive';
 import { useServices } from '../../hooks/useServices';
+import { WAITING_FOR_GPS } from '../../lib/format';
 import { NewPoiForm, type FormProps } from './NewPoiForm';
+import { PoiPosition } from './PoiPosition';
 import { checkTypedPosition } from './typedPosition';
-import { Whereabouts } from './Whereabouts';
 
 export function PoiAtPress({ at, ...form }: FormProps & { at: LatLon }): ReactNode {
   return (
     <>
-      <Whereabouts at={at} />
+      <PoiPosition at={at} />
       <NewPoiForm origin="longpress" locate={() => at} {...form} />
     </>
   );
@@ -31,7 +32,7 @@ export function PoiAtRider(form: FormProps): ReactNode {
     return (
       <Banner
         tone="info"
-        title="Waiting for your position"
+        title={WAITING_FOR_GPS}
         advice="Check that location is on, or press and hold the map to add a POI there."
       />
     );

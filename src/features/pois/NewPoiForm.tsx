@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { Banner } from '../../components/ui/Banner';
+import { FailureBanner } from '../../components/ui/Banner';
+import { ButtonPair } from '../../components/ui/ButtonPair';
 import { TextField } from '../../components/ui/TextField';
 import type { LatLon } from '../../domain/geo';
 import { MAX_POI_NAME_LENGTH } from '../../domain/names';
 import { nextPoiName, type Poi } from '../../domain/poi';
+import { useChange } from '../../hooks/useChange';
 import { useServices } from '../../hooks/useServices';
-import { ButtonPair } from './ButtonPair';
-import { usePoiChange } from './usePoiChange';
 
 export interface FormProps {
   onTyping(): void;
@@ -23,7 +23,7 @@ export function NewPoiForm({ origin, locate, onTyping, onDone }: Props): ReactNo
   const { pois } = useServices();
   const [offered] = useState(() => nextPoiName(pois.store.getState().pois));
   const [name, setName] = useState(offered);
-  const { attempt, failure } = usePoiChange();
+  const { attempt, error } = useChange();
 
   function add(isTarget: boolean): void {
     const at = locate();
@@ -44,7 +44,7 @@ export function NewPoiForm({ origin, locate, onTyping, onDone }: Props): ReactNo
         }}
         onSubmitEditing={() => add(false)}
       />
-      {failure && <Banner tone="danger" {...failure} />}
+      <FailureBanner error={error} />
       <ButtonPair
         first={{
           label: origin === 'manual' ? 'Add POI' : 'Add POI here',

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/ui/ActionButton';
-import { Banner } from '../../components/ui/Banner';
+import { FailureBanner } from '../../components/ui/Banner';
 import { Divided } from '../../components/ui/Divided';
 import { IconRow } from '../../components/ui/IconRow';
 import type { Poi } from '../../domain/poi';
+import { useChange } from '../../hooks/useChange';
 import { useServices } from '../../hooks/useServices';
+import { PoiPosition } from './PoiPosition';
 import { originOf, targetButtonOf } from './poiWording';
-import { usePoiChange } from './usePoiChange';
-import { Whereabouts } from './Whereabouts';
 
 interface Props {
   poi: Poi;
@@ -19,7 +19,7 @@ interface Props {
 
 export function PoiDetails({ poi, onRename, onDelete, onBack, onDone }: Props): ReactNode {
   const { pois, map } = useServices();
-  const { attempt, failure } = usePoiChange();
+  const { attempt, error } = useChange();
 
   function show(): void {
     map.showPlace({ lat: poi.lat, lon: poi.lon });
@@ -28,8 +28,8 @@ export function PoiDetails({ poi, onRename, onDelete, onBack, onDone }: Props): 
 
   return (
     <>
-      <Whereabouts at={poi} note={originOf(poi)} />
-      {failure && <Banner tone="danger" {...failure} />}
+      <PoiPosition at={poi} note={originOf(poi)} />
+      <FailureBanner error={error} />
       <ActionButton
         {...targetButtonOf(poi)}
         icon="flag-outline"

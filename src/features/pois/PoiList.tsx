@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { BlankSlate } from '../../components/ui/BlankSlate';
+import { ButtonPair } from '../../components/ui/ButtonPair';
 import { Hairline } from '../../components/ui/Divided';
 import { TextField } from '../../components/ui/TextField';
 import { ThemedText } from '../../components/ui/ThemedText';
 import { MAX_POI_NAME_LENGTH } from '../../domain/names';
 import { countOf } from '../../lib/format';
-import { ButtonPair } from './ButtonPair';
-import { PlaceRow } from './PlaceRow';
+import { PlaceRow } from '../places/PlaceRow';
 import type { PoiStep } from './poiStep';
 import { lookOfPoi } from './poiWording';
 import { usePoiFinder } from './usePoiFinder';

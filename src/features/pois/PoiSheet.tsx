@@ -1,11 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { Sheet } from '../../components/ui/Sheet';
+import { MAX_POI_NAME_LENGTH } from '../../domain/names';
 import type { Poi } from '../../domain/poi';
-import { DeletePoi, RenamePoi } from './EditPoi';
+import { useServices } from '../../hooks/useServices';
+import { DeleteConfirmation } from '../forms/DeleteConfirmation';
+import { renaming } from '../forms/renaming';
+import { TypingForm } from '../forms/TypingForm';
 import { PoiAtPress, PoiAtRider, PoiByCoordinates } from './NewPoi';
 import { PoiDetails } from './PoiDetails';
 import { PoiList } from './PoiList';
 import { titleOf, type PoiStep } from './poiStep';
+import { consequenceOfDeleting } from './poiWording';
 import { usePoi } from './usePois';
 
 interface Props {
@@ -44,6 +49,7 @@ interface ContentProps extends Props {
 }
 
 function Content({ step, poi, onStep, onTyping }: ContentProps): ReactNode {
+  const { pois } = useServices();
   const form = { onTyping, onDone: () => onStep(null) };
   if (step.kind === 'pressed') return <PoiAtPress at={step.at} {...form} />;
   if (step.kind === 'here') return <PoiAtRider {...form} />;
@@ -53,11 +59,26 @@ function Content({ step, poi, onStep, onTyping }: ContentProps): ReactNode {
 
   const turnTo = (kind: typeof step.kind) => () => onStep({ ...step, kind });
   if (step.kind === 'rename') {
-    return <RenamePoi poi={poi} onTyping={onTyping} onDone={turnTo('poi')} />;
+    return (
+      <TypingForm
+        {...renaming(poi.name, MAX_POI_NAME_LENGTH)}
+        save={(name) => pois.rename(poi.id, name)}
+        hasCancel
+        onTyping={onTyping}
+        onClose={turnTo('poi')}
+      />
+    );
   }
   const backToList = step.isFromList ? () => onStep({ kind: 'list' }) : undefined;
   if (step.kind === 'delete') {
-    return <DeletePoi poi={poi} onKept={turnTo('poi')} onDeleted={backToList ?? form.onDone} />;
+    return (
+      <DeleteConfirmation
+        noun="POI"
+        consequence={consequenceOfDeleting(poi)}
+        remove={() => pois.remove(poi.id).then(backToList ?? form.onDone)}
+        onKept={turnTo('poi')}
+      />
+    );
   }
   return (
     <PoiDetails

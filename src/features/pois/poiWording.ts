@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import type { Poi } from '../../domain/poi';
-import type { RowLook } from './PlaceRow';
+import type { RowLook } from '../places/PlaceRow';
 
 const ORIGINS: Record<Poi['origin'], string> = {
   longpress: 'Marked on the map',
@@ -27,4 +27,8 @@ export function targetButtonOf({ isTarget }: Poi): { label: string; look: 'quiet
   return isTarget
     ? { label: 'Clear target', look: 'quiet' }
     : { label: 'Set as target', look: 'accent' };
+}
+
+export function consequenceOfDeleting({ isTarget }: Poi): string {
+  return `${isTarget ? 'It is your target, which will be cleared. ' : ''}This cannot be undone.`;
 }

@@ -1,13 +1,12 @@
 import { formatCoordinates, readPosition } from '../../domain/coordinates';
 import type { LatLon } from '../../domain/geo';
+import { LINK_ADVICE } from '../places/linkAdvice';
 
 interface TypedPosition {
   at: LatLon | null;
   hint: string;
   problem: string | null;
 }
-
-export const LINK_ADVICE = 'Open it in its map app, and copy the coordinates from there.';
 
 const PROBLEMS = {
   'not-a-position': 'Enter a latitude and a longitude, such as 48.8584, 2.2945',

@@ -1,8 +1,9 @@
 import { useStoreInView } from '../../hooks/useInView';
 import { useServices } from '../../hooks/useServices';
-import { DASH } from '../../lib/format';
-import { useWayTo } from './useWayTo';
-import { exactDistance, type Way } from './way';
+import { exactDistance } from '../../lib/distances';
+import { DASH, WAITING_FOR_GPS } from '../../lib/format';
+import { useWayTo } from '../places/useWayTo';
+import { type Way } from '../places/way';
 
 interface TargetSummary extends Omit<Way, 'bearingDeg'> {
   id: string;
@@ -12,9 +13,9 @@ interface TargetSummary extends Omit<Way, 'bearingDeg'> {
 
 const NO_WAY = {
   distance: DASH,
-  direction: 'No GPS',
+  direction: WAITING_FOR_GPS,
   bearingDeg: null,
-  spoken: 'waiting for your position',
+  spoken: WAITING_FOR_GPS,
 };
 
 export function useTargetSummary(): TargetSummary | null {

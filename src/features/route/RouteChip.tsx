@@ -21,7 +21,7 @@ export function RouteChip(): ReactNode {
       {offRoute ? (
         <>
           <Icon name="warning" size={18} color="onFill" />
-          <ThemedText medium color="onFill" style={[styles.figure, styles.yielding]}>
+          <ThemedText medium color="onFill" tabular style={styles.yielding}>
             {offRoute}
           </ThemedText>
         </>
@@ -31,7 +31,7 @@ export function RouteChip(): ReactNode {
           <ThemedText size="label" color="quiet" numberOfLines={1} style={styles.yielding}>
             {name}
           </ThemedText>
-          <ThemedText medium style={styles.figure}>
+          <ThemedText medium tabular style={styles.figure}>
             {left}
           </ThemedText>
         </>
@@ -41,6 +41,6 @@ export function RouteChip(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  figure: { flexShrink: 0 },
   yielding: { flexShrink: 1 },
 });

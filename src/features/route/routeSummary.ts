@@ -1,7 +1,7 @@
 import type { RouteProgress } from '../../domain/route/following';
 import type { Units } from '../../domain/settings';
-import { quantityOf, withUnit, type Quantity } from '../../lib/format';
-import { SCALES } from '../../lib/units';
+import { roughDistance } from '../../lib/distances';
+import { withUnit } from '../../lib/format';
 
 export interface RouteSummary {
   name: string;
@@ -12,18 +12,6 @@ export interface RouteSummary {
   /** "Off route by 80 m", while the notice is up. */
   offRoute: string | null;
   spoken: string;
-}
-
-/** From this many metres or feet on, a distance is given in kilometres or miles. */
-const LONG_FROM = 1000;
-
-/** In tens, since a fix is no better and a digit that changes every second draws the eye. */
-function roughDistance(metres: number, units: Units): Quantity {
-  const { perSi } = SCALES.elevation[units];
-  const tens = Math.round((metres * perSi) / 10) * 10;
-  return tens < LONG_FROM
-    ? quantityOf('elevation', tens / perSi, units)
-    : quantityOf('distance', metres, units, 1);
 }
 
 export function summariseRoute(name: string, progress: RouteProgress, units: Units): RouteSummary {

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ActionButton } from '../../components/ui/ActionButton';
-import { Banner } from '../../components/ui/Banner';
+import { FailureBanner } from '../../components/ui/Banner';
+import { ButtonPair } from '../../components/ui/ButtonPair';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { RoundButton } from '../../components/ui/RoundButton';
@@ -10,13 +11,12 @@ import { ThemedText } from '../../components/ui/ThemedText';
 import type { Poi } from '../../domain/poi';
 import type { Place } from '../../domain/search/place';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useChange } from '../../hooks/useChange';
 import { useStoreInView } from '../../hooks/useInView';
 import { useServices } from '../../hooks/useServices';
-import { ButtonPair } from '../pois/ButtonPair';
+import { useWayTo } from '../places/useWayTo';
 import { lookOfPoi, targetButtonOf } from '../pois/poiWording';
-import { usePoiChange } from '../pois/usePoiChange';
 import { usePoi } from '../pois/usePois';
-import { useWayTo } from '../pois/useWayTo';
 import { lookOfPlace } from './placeLooks';
 import { useIsSearching } from './useSearch';
 
@@ -30,7 +30,7 @@ export function PickedPlaceCard(): ReactNode {
 
 function Offer({ place, poi }: { place: Place; poi: Poi | undefined }): ReactNode {
   const { search, pois } = useServices();
-  const { attempt, failure } = usePoiChange();
+  const { attempt, error } = useChange();
   const way = useWayTo(place);
   const { detail } = poi ? lookOfPoi(poi) : lookOfPlace(place);
   useBackButton(search.clear);
@@ -57,7 +57,7 @@ function Offer({ place, poi }: { place: Place; poi: Poi | undefined }): ReactNod
         </View>
         <RoundButton icon="close" label="Dismiss place" look="bare" onPress={search.clear} />
       </View>
-      {failure && <Banner tone="danger" {...failure} />}
+      <FailureBanner error={error} />
       {poi ? (
         <View style={styles.row}>
           <View accessible role="status" aria-live="polite" style={[styles.row, styles.half]}>

@@ -5,7 +5,7 @@ import { Divided } from '../../components/ui/Divided';
 import { Overline, ThemedText } from '../../components/ui/ThemedText';
 import { Touchable } from '../../components/ui/Touchable';
 import type { Place } from '../../domain/search/place';
-import { PlaceRow, type RowLook } from '../pois/PlaceRow';
+import { PlaceRow, type RowLook } from '../places/PlaceRow';
 
 interface Props<Item> {
   heading: string;

@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../../components/ui/Icon';
-import { MAX_TEXT_SCALE } from '../../components/ui/ThemedText';
+import { ThemedInput } from '../../components/ui/ThemedInput';
 import { Touchable } from '../../components/ui/Touchable';
 import { useIsCramped } from '../../components/ui/useIsCramped';
 import { MAX_PASTED_LENGTH } from '../../domain/coordinates';
@@ -13,7 +13,6 @@ const PROMPT = 'Search address or place';
 
 export function SearchBar(): ReactNode {
   const { search } = useServices();
-  const { theme } = useUnistyles();
   const isOpen = useIsSearching();
   const text = useSearchText();
   const isCramped = useIsCramped();
@@ -41,7 +40,7 @@ export function SearchBar(): ReactNode {
       >
         <Icon name={isOpen ? 'arrow-back' : 'search'} size={20} color={isOpen ? 'text' : 'quiet'} />
       </Touchable>
-      <TextInput
+      <ThemedInput
         ref={input}
         aria-label={PROMPT}
         placeholder={isCramped ? 'Address or place' : PROMPT}
@@ -51,9 +50,6 @@ export function SearchBar(): ReactNode {
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        placeholderTextColor={theme.colors.quiet}
-        keyboardAppearance={theme.scheme === 'night' ? 'dark' : 'light'}
         onFocus={search.open}
         onChangeText={(typed) => {
           search.type(typed);
@@ -86,10 +82,5 @@ const styles = StyleSheet.create((theme) => ({
     minWidth: 0,
     height: theme.size.target,
     padding: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    color: theme.colors.text,
-    fontFamily: theme.fontFamily.regular,
-    fontSize: theme.fontSize.body,
   },
 }));

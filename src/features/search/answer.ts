@@ -2,9 +2,9 @@ import type { BannerTone } from '../../components/ui/Banner';
 import type { NearbyKind, Place } from '../../domain/search/place';
 import type { Query } from '../../domain/search/query';
 import type { Wording } from '../../lib/failures';
-import { countOf } from '../../lib/format';
+import { countOf, WAITING_FOR_GPS } from '../../lib/format';
 import type { Lookup } from '../../services/search/lookups';
-import { LINK_ADVICE } from '../pois/typedPosition';
+import { LINK_ADVICE } from '../places/linkAdvice';
 
 /** What the results card shows for the text and the server, beneath the rider's own places. */
 export type Answer =
@@ -53,7 +53,7 @@ function fromServer(lookup: Lookup): Answer {
     case 'failed':
       return { kind: 'message', tone: 'warning', wording: lookup.wording, canRetry: true };
     case 'nowhere-to-look':
-      return note('Your position is not known yet', 'Wait for GPS, or search for a town first.');
+      return note(WAITING_FOR_GPS, 'Try again in a moment, or search for a town first.');
     case 'found': {
       const { words, nearby, places, isNearRider } = lookup;
       const where = isNearRider ? 'near you' : 'in this area';

@@ -1,6 +1,6 @@
 import type { IconName } from '../../components/ui/Icon';
 import type { Place, PlaceKind } from '../../domain/search/place';
-import type { RowLook } from '../pois/PlaceRow';
+import type { RowLook } from '../places/PlaceRow';
 
 export const KIND_LOOKS: Record<PlaceKind, { icon: IconName; label: string }> = {
   water: { icon: 'water-outline', label: 'Water' },

@@ -1,16 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/ui/ActionButton';
-import { Banner } from '../../components/ui/Banner';
+import { Banner, FailureBanner } from '../../components/ui/Banner';
 import { Divided } from '../../components/ui/Divided';
-import { Icon, type IconName } from '../../components/ui/Icon';
+import type { IconName } from '../../components/ui/Icon';
 import { IconRow } from '../../components/ui/IconRow';
 import { Sheet } from '../../components/ui/Sheet';
 import { Spinner } from '../../components/ui/Spinner';
 import type { GpxForm } from '../../domain/gpx/gpxWriter';
 import type { Track } from '../../domain/track';
 import { useServices } from '../../hooks/useServices';
-import { explain } from '../../lib/failures';
 
 const FORMS: readonly { form: GpxForm; icon: IconName; title: string; detail: string }[] = [
   {
@@ -43,7 +42,7 @@ export function ExportSheet({ track, onClose }: { track: Track; onClose(): void 
       {fileName ? (
         <>
           <Banner tone="success" title={fileName} advice="Saved in Velotrend’s Tracks folder." />
-          {sharing.isError && <Banner tone="danger" {...explain(sharing.error, 'not-shared')} />}
+          <FailureBanner error={sharing.error} otherwise="not-shared" />
           <ActionButton
             label="Share"
             icon="share-outline"
@@ -64,18 +63,13 @@ export function ExportSheet({ track, onClose }: { track: Track; onClose(): void 
               accessibilityHint={row.detail}
               disabled={writing.isPending}
               onPress={() => write(form)}
-              trailing={
-                writing.isPending && writing.variables === form ? (
-                  <Spinner />
-                ) : (
-                  <Icon name="chevron-forward" color="quiet" />
-                )
-              }
+              hasChevron
+              trailing={writing.isPending && writing.variables === form ? <Spinner /> : null}
             />
           ))}
         </Divided>
       )}
-      {writing.isError && <Banner tone="danger" {...explain(writing.error, 'file-not-exported')} />}
+      <FailureBanner error={writing.error} otherwise="file-not-exported" />
     </Sheet>
   );
 }
@@ -92,7 +86,7 @@ function SaveCopy({ save }: { save(): Promise<'saved' | 'cancelled'> }): ReactNo
         onPress={() => copying.mutate()}
       />
       {copying.data === 'saved' && <Banner tone="success" title="Copy saved" />}
-      {copying.isError && <Banner tone="danger" {...explain(copying.error, 'file-not-exported')} />}
+      <FailureBanner error={copying.error} otherwise="file-not-exported" />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Figure } from '../../components/ui/Figure';
-import { Overline, ThemedText } from '../../components/ui/ThemedText';
+import { StatCell } from '../../components/ui/StatGrid';
+import { ThemedText } from '../../components/ui/ThemedText';
 import type { Units } from '../../domain/settings';
 import { DASH } from '../../lib/format';
 import { METRICS } from '../../theme/tokens';
@@ -20,17 +20,13 @@ export function ThisMonthCard({ monthEpochMs, units }: Props): ReactNode {
   const sums = useMonthSums(monthEpochMs).data;
   return (
     <View style={styles.card}>
-      {monthStats(sums ?? NO_RIDES, units).map(({ label, value, unit, spoken }) => (
-        <View key={label} accessible role="group" aria-label={sums ? `${label} ${spoken}` : label}>
-          <Overline color="navyQuiet">{label}</Overline>
-          <Figure
-            value={sums ? value : DASH}
-            unit={unit}
-            pt={METRICS.fontSize.title}
-            color="onFill"
-            unitColor="navyQuiet"
-          />
-        </View>
+      {monthStats(sums ?? NO_RIDES, units).map((stat) => (
+        <StatCell
+          key={stat.label}
+          stat={sums ? stat : { ...stat, value: DASH, spoken: '' }}
+          pt={METRICS.fontSize.title}
+          isOnNavy
+        />
       ))}
     </View>
   );

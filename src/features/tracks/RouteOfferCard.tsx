@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { ActionButton } from '../../components/ui/ActionButton';
+import { ButtonPair } from '../../components/ui/ButtonPair';
 import { Card } from '../../components/ui/Card';
 import { ThemedText } from '../../components/ui/ThemedText';
 import { useStoreInView } from '../../hooks/useInView';
@@ -24,19 +24,14 @@ export function RouteOfferCard(): ReactNode {
           The red line would become “{offered.name}”.
         </ThemedText>
       </View>
-      <View style={styles.choices}>
-        <ActionButton
-          label="Keep route"
-          look="quiet"
-          onPress={tracks.declineOffer}
-          style={styles.choice}
-        />
-        <ActionButton
-          label="Follow new"
-          onPress={() => void tracks.follow(offered.id)}
-          style={styles.choice}
-        />
-      </View>
+      <ButtonPair
+        first={{ label: 'Keep route', look: 'quiet', onPress: tracks.declineOffer }}
+        second={{
+          label: 'Follow new',
+          look: 'accent',
+          onPress: () => void tracks.follow(offered.id),
+        }}
+      />
     </Card>
   );
 }
@@ -48,6 +43,4 @@ const styles = StyleSheet.create((theme) => ({
     marginBottom: theme.space.sm,
     borderColor: theme.colors.accent,
   },
-  choices: { flexDirection: 'row', gap: theme.space.sm },
-  choice: { flex: 1 },
 }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { ActionButton } from '../../components/ui/ActionButton';
+import { ButtonPair } from '../../components/ui/ButtonPair';
 import type { Track } from '../../domain/track';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
@@ -13,26 +14,23 @@ export function TrackActionBar({ track, onExport }: { track: Track; onExport(): 
   const { tracks } = useServices();
   const isFollowed = useSetting('followedTrackId') === track.id;
   const insets = useSafeAreaInsets();
-  const isImported = track.source === 'imported';
+  const exportButton = { label: 'Export GPX', icon: 'share-outline', onPress: onExport } as const;
   return (
     <>
       {isFollowed && <FollowingRow />}
       <View style={styles.bar(insets.bottom)}>
-        <ActionButton
-          label="Export GPX"
-          icon="share-outline"
-          look={isImported ? 'quiet' : 'accent'}
-          onPress={onExport}
-          style={styles.action}
-        />
-        {isImported && (
-          <ActionButton
-            label={isFollowed ? 'Unfollow' : 'Follow'}
-            icon={isFollowed ? 'close-circle-outline' : 'navigate-outline'}
-            look={isFollowed ? 'quiet' : 'accent'}
-            onPress={() => void tracks.follow(isFollowed ? null : track.id)}
-            style={styles.action}
+        {track.source === 'imported' ? (
+          <ButtonPair
+            first={{ ...exportButton, look: 'quiet' }}
+            second={{
+              label: isFollowed ? 'Unfollow' : 'Follow',
+              icon: isFollowed ? 'close-circle-outline' : 'navigate-outline',
+              look: isFollowed ? 'quiet' : 'accent',
+              onPress: () => void tracks.follow(isFollowed ? null : track.id),
+            }}
           />
+        ) : (
+          <ActionButton {...exportButton} />
         )}
       </View>
     </>
@@ -41,8 +39,6 @@ export function TrackActionBar({ track, onExport }: { track: Track; onExport(): 
 
 const styles = StyleSheet.create((theme) => ({
   bar: (insetBottom: number) => ({
-    flexDirection: 'row',
-    gap: theme.space.sm,
     paddingHorizontal: theme.space.lg,
     paddingTop: theme.space.sm,
     paddingBottom: Math.max(insetBottom, theme.space.sm),
@@ -50,5 +46,4 @@ const styles = StyleSheet.create((theme) => ({
     borderTopColor: theme.colors.hairline,
     backgroundColor: theme.colors.card,
   }),
-  action: { flex: 1, paddingHorizontal: theme.space.sm },
 }));

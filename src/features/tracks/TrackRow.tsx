@@ -32,7 +32,7 @@ export const TrackRow = memo(function TrackRow({ track, isFollowed, units }: Pro
             <ThemedText medium numberOfLines={2} style={styles.words}>
               {track.name}
             </ThemedText>
-            <ThemedText medium style={styles.figure}>
+            <ThemedText medium tabular>
               {distance}
             </ThemedText>
           </View>
@@ -45,7 +45,7 @@ export const TrackRow = memo(function TrackRow({ track, isFollowed, units }: Pro
                 </ThemedText>
               )}
             </ThemedText>
-            <ThemedText size="label" color="quiet" style={styles.figure}>
+            <ThemedText size="label" color="quiet" tabular>
               {duration}
             </ThemedText>
           </View>
@@ -67,5 +67,4 @@ const styles = StyleSheet.create((theme) => ({
   lines: { flex: 1, gap: theme.space.xs },
   line: { flexDirection: 'row', gap: theme.space.sm },
   words: { flex: 1 },
-  figure: { fontVariant: ['tabular-nums'] },
 }));

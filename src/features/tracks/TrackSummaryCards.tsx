@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Card } from '../../components/ui/Card';
-import { StatGrid } from '../../components/ui/StatGrid';
+import { scaledPt } from '../../components/ui/figureSize';
+import { STAT_SCALE, StatGrid } from '../../components/ui/StatGrid';
 import { ThemedText } from '../../components/ui/ThemedText';
 import type { Track } from '../../domain/track';
 import { useSetting } from '../../hooks/useSetting';
-import { METRICS } from '../../theme/tokens';
 import { summariseTrack } from './trackSummary';
 
 /** Of the main font size. */
 const HEADLINE_SCALE = 0.88;
-const DETAIL_SCALE = 0.65;
 
 interface Props {
   track: Track;
@@ -21,8 +20,6 @@ interface Props {
 export function TrackSummaryCards({ track, hasElevation }: Props): ReactNode {
   const mainFontPt = useSetting('mainFontPt');
   const { when, headline, details } = summariseTrack(track, hasElevation, useSetting('units'));
-  const ptAt = (scale: number): number =>
-    Math.max(METRICS.fontSize.caption, Math.round(mainFontPt * scale));
   return (
     <>
       <View style={styles.headline}>
@@ -34,10 +31,15 @@ export function TrackSummaryCards({ track, hasElevation }: Props): ReactNode {
             {when}
           </ThemedText>
         </View>
-        <StatGrid stats={headline} pt={ptAt(HEADLINE_SCALE)} maxColumns={2} isOnNavy />
+        <StatGrid
+          stats={headline}
+          pt={scaledPt(mainFontPt, HEADLINE_SCALE)}
+          maxColumns={2}
+          isOnNavy
+        />
       </View>
       <Card>
-        <StatGrid stats={details} pt={ptAt(DETAIL_SCALE)} maxColumns={3} />
+        <StatGrid stats={details} pt={scaledPt(mainFontPt, STAT_SCALE)} maxColumns={3} />
       </Card>
     </>
   );

@@ -42,7 +42,7 @@ export function wordRow(track: Track, isFollowed: boolean, units: Units): RowWor
   };
 }
 
-type DeletionWording = Record<'question' | 'consequence' | 'confirm' | 'decline' | 'done', string>;
+type DeletionWording = Record<'question' | 'consequence' | 'noun' | 'done', string>;
 
 export function wordDeletion(track: Track, isFollowed: boolean): DeletionWording {
   const isRide = track.source === 'recorded';
@@ -56,8 +56,7 @@ export function wordDeletion(track: Track, isFollowed: boolean): DeletionWording
     ]
       .filter(Boolean)
       .join(' '),
-    confirm: `Delete ${noun}`,
-    decline: `Keep ${noun}`,
+    noun,
     done: isRide ? 'Ride deleted' : 'Route deleted',
   };
 }

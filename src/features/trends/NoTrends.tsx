@@ -7,6 +7,7 @@ import { BlankSlate } from '../../components/ui/BlankSlate';
 import { Card } from '../../components/ui/Card';
 import type { Arrow, RidePhase } from '../../domain/ride/types';
 import { useSetting } from '../../hooks/useSetting';
+import { WAITING_FOR_GPS } from '../../lib/format';
 import { TrendArrow } from '../arrows/TrendArrow';
 
 const WORDS: Record<RidePhase, { title: string; advice: string }> = {
@@ -15,7 +16,7 @@ const WORDS: Record<RidePhase, { title: string; advice: string }> = {
     advice: 'Start a ride, and your speed and elevation are drawn here as you go.',
   },
   recording: {
-    title: 'Waiting for GPS',
+    title: WAITING_FOR_GPS,
     advice: 'The charts begin as soon as your position is known.',
   },
   paused: { title: 'The ride is paused', advice: 'The charts carry on when you resume.' },
@@ -36,8 +37,8 @@ interface Props {
 export function NoTrends({ phase, pt }: Props): ReactNode {
   const navigation = useNavigation();
   const windowS = useSetting('thresholdWindowS');
-  const openComputer = {
-    label: 'Open Computer',
+  const goToComputer = {
+    label: 'Go to Computer',
     onPress: () => navigation.navigate('Panes', { screen: 'Computer' }),
   };
   return (
@@ -45,7 +46,7 @@ export function NoTrends({ phase, pt }: Props): ReactNode {
       <BlankSlate
         icon="analytics-outline"
         {...WORDS[phase]}
-        action={phase === 'recording' ? undefined : openComputer}
+        action={phase === 'recording' ? undefined : goToComputer}
       />
       <Card style={styles.key}>
         <ChartText pt={pt} color="text" medium>

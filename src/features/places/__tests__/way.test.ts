@@ -1,6 +1,7 @@
 import { displace } from '../../../domain/geo';
+import { exactDistance, roughDistance } from '../../../lib/distances';
 import { withUnit } from '../../../lib/format';
-import { exactDistance, roughDistance, wayBetween } from '../way';
+import { wayBetween } from '../way';
 
 test.each([
   [846, 'metric', '846 m', '850 m'],

@@ -4,18 +4,18 @@ import { StyleSheet } from 'react-native-unistyles';
 import { ThemedText } from '../../components/ui/ThemedText';
 import { formatCoordinates } from '../../domain/coordinates';
 import type { LatLon } from '../../domain/geo';
-import { Pointer } from './Pointer';
-import { useWayTo } from './useWayTo';
-import { exactDistance } from './way';
+import { exactDistance } from '../../lib/distances';
+import { Pointer } from '../places/Pointer';
+import { useWayTo } from '../places/useWayTo';
 
-export function Whereabouts({ at, note }: { at: LatLon; note?: string }): ReactNode {
+export function PoiPosition({ at, note }: { at: LatLon; note?: string }): ReactNode {
   const way = useWayTo(at, exactDistance);
   return (
     <View style={styles.lines}>
       {way && (
         <View accessible role="group" aria-label={way.spoken} style={styles.way}>
           <Pointer bearingDeg={way.bearingDeg} size={18} color="accent" />
-          <ThemedText medium style={styles.figures}>
+          <ThemedText medium tabular>
             {way.distance} · {way.direction}
           </ThemedText>
         </View>
@@ -35,5 +35,4 @@ export function Whereabouts({ at, note }: { at: LatLon; note?: string }): ReactN
 const styles = StyleSheet.create((theme) => ({
   lines: { gap: theme.space.xs },
   way: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
-  figures: { fontVariant: ['tabular-nums'] },
 }));

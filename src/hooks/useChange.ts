@@ -1,16 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { explain, type Wording } from '../../lib/failures';
 
-interface PoiChange {
-  /** Does nothing while an earlier change is being stored, so a double tap adds one POI. */
+interface Change {
+  /** Does nothing while an earlier change is being stored, so a double tap acts once. */
   attempt(change: () => Promise<unknown>, onStored?: () => void): void;
-  failure: Wording | null;
+  isBusy: boolean;
+  error: unknown;
 }
 
-export function usePoiChange(): PoiChange {
+export function useChange(): Change {
   const isStoring = useRef(false);
-  const { mutate, error } = useMutation({
+  const { mutate, isPending, error } = useMutation({
     mutationFn: (change: () => Promise<unknown>) => change(),
     onSettled: () => void (isStoring.current = false),
   });
@@ -20,6 +20,7 @@ export function usePoiChange(): PoiChange {
       isStoring.current = true;
       mutate(change, { onSuccess: () => onStored?.() });
     },
-    failure: error && explain(error, 'not-saved'),
+    isBusy: isPending,
+    error,
   };
 }

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { IconName } from '../../components/ui/Icon';
 import { IconRow } from '../../components/ui/IconRow';
 import { ThemedText } from '../../components/ui/ThemedText';
+import { useIsCramped } from '../../components/ui/useIsCramped';
 import { emphasise } from '../../domain/search/emphasis';
 import type { Place } from '../../domain/search/place';
 import { Pointer } from './Pointer';
-import { useIsCramped } from '../../components/ui/useIsCramped';
 import { useWayTo } from './useWayTo';
 
 export interface RowLook {
@@ -41,7 +41,7 @@ export function PlaceRow({ place, icon, detail, query, onPress }: Props): ReactN
         way && (
           <View style={isCramped ? styles.stacked : styles.inLine}>
             <Pointer bearingDeg={way.bearingDeg} size={14} color="quiet" />
-            <ThemedText size="label" color="quiet" style={styles.distance}>
+            <ThemedText size="label" color="quiet" tabular>
               {way.distance}
             </ThemedText>
           </View>
@@ -54,5 +54,4 @@ export function PlaceRow({ place, icon, detail, query, onPress }: Props): ReactN
 const styles = StyleSheet.create((theme) => ({
   stacked: { alignItems: 'center' },
   inLine: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },
-  distance: { fontVariant: ['tabular-nums'] },
 }));

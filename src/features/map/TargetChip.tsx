@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Chip } from '../../components/ui/Chip';
 import { Icon } from '../../components/ui/Icon';
 import { ThemedText } from '../../components/ui/ThemedText';
-import { useHasPick, useIsSearching } from '../search/useSearch';
-import { Pointer } from './Pointer';
 import { useIsCramped } from '../../components/ui/useIsCramped';
-import { useTargetSummary } from './useTargetSummary';
+import { Pointer } from '../places/Pointer';
+import { useTargetSummary } from '../pois/useTargetSummary';
+import { useHasPick, useIsSearching } from '../search/useSearch';
 
 export function TargetChip({ onPress }: { onPress(poiId: string): void }): ReactNode {
   const target = useTargetSummary();
@@ -27,7 +27,7 @@ export function TargetChip({ onPress }: { onPress(poiId: string): void }): React
         <ThemedText medium color="onFill" numberOfLines={1}>
           {name}
         </ThemedText>
-        <ThemedText color="onFill" style={styles.way}>
+        <ThemedText color="onFill" tabular style={styles.way}>
           {distance} · {direction}
         </ThemedText>
       </View>
@@ -38,5 +38,5 @@ export function TargetChip({ onPress }: { onPress(poiId: string): void }): React
 const styles = StyleSheet.create((theme) => ({
   // A long name takes a line of its own, and never squeezes the figures.
   words: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.space.sm },
-  way: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
+  way: { maxWidth: '100%' },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { ActionButton, type ActionButtonProps } from '../../components/ui/ActionButton';
+import { ActionButton, type ActionButtonProps } from './ActionButton';
 
 interface Props {
   first: ActionButtonProps;
