@@ -72,3 +72,16 @@ test('a night start with no fix draws no frame in the day colours', async ({ pag
   expect(fills).toContain(NIGHT_PAGE);
   expect(fills).not.toContain(DAY_PAGE);
 });
+
+test('a typing sheet opens ready to replace its value', async ({ page }) => {
+  await openApp(page);
+  await tap(page, 'Options');
+  await tap(page, /^Rider weight, /);
+  const field = page.getByLabel('Rider weight in kg');
+  await expect(field).toBeFocused();
+  await expect(field).toHaveJSProperty('selectionStart', 0);
+  await expect(field).toHaveJSProperty('selectionEnd', 2);
+  await page.keyboard.type('82');
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('Rider weight, 82 kg')).toBeVisible();
+});

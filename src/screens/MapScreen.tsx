@@ -39,6 +39,7 @@ export function MapScreen(): ReactNode {
             onPoiPress={openPoi}
           />
         )}
+        isCovered={isMenuOpen}
         searchBar={<SearchBar />}
         menuButton={<RoundButton icon="ellipsis-horizontal" label="Map menu" onPress={openMenu} />}
         targetChip={<TargetChip onPress={openPoi} />}

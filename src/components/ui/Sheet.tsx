@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { BareAnimated } from './bareViews';
@@ -8,6 +16,23 @@ import { RoundButton } from './RoundButton';
 import { ThemedText } from './ThemedText';
 
 const RISE = 120;
+
+/** Android's dialog gets the window's focus a moment after it shows, and no keyboard before that. */
+const FOCUS_DELAY_MS = 100;
+
+const ShownContext = createContext(false);
+
+/** A ref for the input that takes the keyboard once its sheet is showing. */
+export function useSheetFocus(): RefObject<TextInput | null> {
+  const input = useRef<TextInput>(null);
+  const isShown = useContext(ShownContext);
+  useEffect(() => {
+    if (!isShown) return undefined;
+    const timer = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isShown]);
+  return input;
+}
 
 interface Props {
   title: string;
@@ -35,10 +60,11 @@ export function Sheet({
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const translateY = useGlide(0, RISE);
+  const [isShown, setIsShown] = useState(false);
   const body = (
     <View style={styles.body}>
       {!!message && <ThemedText color="quiet">{message}</ThemedText>}
-      {children}
+      <ShownContext value={isShown}>{children}</ShownContext>
     </View>
   );
   return (
@@ -47,6 +73,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.stage(insets.top)}>

@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
-import { View, type TextInputProps } from 'react-native';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { ColorName } from '../../theme/tokens';
 import { ThemedInput } from './ThemedInput';
 import { ThemedText } from './ThemedText';
 
-interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+interface Props extends Omit<ComponentProps<typeof ThemedInput>, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   hint?: string;
   /** Takes the hint's place. */

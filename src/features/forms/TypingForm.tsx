@@ -2,6 +2,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { FailureBanner } from '../../components/ui/Banner';
 import { ButtonPair } from '../../components/ui/ButtonPair';
+import { useSheetFocus } from '../../components/ui/Sheet';
 import { TextField } from '../../components/ui/TextField';
 import type { Parsed } from '../../domain/parsed';
 import { useChange } from '../../hooks/useChange';
@@ -29,6 +30,7 @@ export function TypingForm<Value>(props: Props<Value>): ReactNode {
   const [text, setText] = useState(initialText);
   const [refusal, setRefusal] = useState<string | null>(null);
   const { attempt, isBusy, error } = useChange();
+  const input = useSheetFocus();
 
   function type(typed: string): void {
     setText(typed);
@@ -47,7 +49,7 @@ export function TypingForm<Value>(props: Props<Value>): ReactNode {
     <>
       <TextField
         {...field}
-        autoFocus
+        ref={input}
         value={text}
         hint={hintFor?.(text)}
         error={refusal}

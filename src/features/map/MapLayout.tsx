@@ -24,6 +24,8 @@ const HEIGHT_FOR_CHIPS = 2 * (2 * CONTROL_ROW + space.md);
 interface Props extends PropsWithChildren {
   /** Is told how much of the map's foot the cards cover. */
   renderMap(bottomInset: number): ReactNode;
+  /** Hides it from screen readers while the menu lies over it. */
+  isCovered: boolean;
   searchBar: ReactNode;
   menuButton: ReactNode;
   targetChip: ReactNode;
@@ -49,12 +51,12 @@ export function MapLayout(props: Props): ReactNode {
   return (
     <>
       {showsSearch && (
-        <BareView style={styles.bar}>
+        <BareView aria-hidden={props.isCovered} style={styles.bar}>
           {props.searchBar}
           {props.menuButton}
         </BareView>
       )}
-      <BareView testID="map-area" style={styles.area}>
+      <BareView testID="map-area" aria-hidden={props.isCovered} style={styles.area}>
         {props.renderMap(cards?.height ?? 0)}
         <BareView style={styles.open} onLayout={onOpenLayout}>
           <BareView style={styles.row}>

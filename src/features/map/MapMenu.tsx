@@ -42,7 +42,13 @@ export function MapMenu({ onPoiStep, onClose }: Props): ReactNode {
   };
 
   return (
-    <View role="dialog" aria-label="Map menu" style={styles.stage} onAccessibilityEscape={onClose}>
+    <View
+      role="dialog"
+      aria-label="Map menu"
+      accessibilityViewIsModal
+      style={styles.stage}
+      onAccessibilityEscape={onClose}
+    >
       <Pressable role="button" aria-label="Close menu" style={styles.scrim} onPress={onClose} />
       <Card style={styles.card(useSafeAreaInsets().top)}>
         <ScrollView>

@@ -92,12 +92,13 @@ const styles = StyleSheet.create((theme, runtime) => ({
   stepper: {
     flexGrow: 1,
     flexDirection: 'row',
+    justifyContent: 'space-between',
     marginVertical: theme.space.xs,
     borderRadius: theme.radius.control,
     backgroundColor: theme.colors.field,
   },
+  // It must not grow: on a phone, that would make the stepper measure a whole line wide.
   value: {
-    flexGrow: 1,
     minWidth: theme.size.target,
     alignItems: 'center',
     justifyContent: 'center',

@@ -37,7 +37,7 @@ export function PoiDetails({ poi, onRename, onDelete, onBack, onDone }: Props): 
       />
       <Divided>
         <IconRow icon="map-outline" title="Show on map" onPress={show} />
-        <IconRow icon="pencil-outline" title="Rename" onPress={onRename} />
+        <IconRow icon="create-outline" title="Rename" onPress={onRename} />
         <IconRow icon="trash-outline" title="Delete" isDanger onPress={onDelete} />
         {onBack && <IconRow icon="arrow-back" title="Back to your POIs" onPress={onBack} />}
       </Divided>

@@ -13,7 +13,7 @@ interface TargetSummary extends Omit<Way, 'bearingDeg'> {
 
 const NO_WAY = {
   distance: DASH,
-  direction: WAITING_FOR_GPS,
+  direction: 'No GPS',
   bearingDeg: null,
   spoken: WAITING_FOR_GPS,
 };

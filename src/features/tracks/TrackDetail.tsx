@@ -21,7 +21,7 @@ export function TrackDetail({ track, onBack }: { track: Track; onBack(): void })
   return (
     <>
       <TitleBar title={track.source === 'recorded' ? 'Ride' : 'Route'} onBack={onBack}>
-        <RoundButton icon="pencil-outline" label="Rename" onPress={() => setSheet('rename')} />
+        <RoundButton icon="create-outline" label="Rename" onPress={() => setSheet('rename')} />
         <RoundButton icon="trash-outline" label="Delete" onPress={() => setSheet('delete')} />
       </TitleBar>
       <PageScroll>
