@@ -28,6 +28,8 @@ async function start(): Promise<void> {
   const simulator = createSimulator(params);
   const ports = createSimulatedPorts(simulator, params.get('clock'));
   const services = createServices(ports);
+  // For the browser's console, and for benchmarks to fill the database.
+  Object.assign(globalThis, { services });
 
   const isFramed = window !== window.parent;
   const hasNotch = params.has('notch') ? params.get('notch') === '1' : isFramed;
