@@ -25,6 +25,8 @@ export interface Ride {
   skew: ClockSkew;
   /** The last sign of life from the receiver, whether or not that fix passed. */
   heard: { epochMs: number; isGood: boolean } | null;
+  /** The first of the fixes heard since one last passed. */
+  failingSinceMs: number | null;
   rider: Rider | null;
   strays: Strays | null;
   history: History;
@@ -41,6 +43,7 @@ const NOTHING_RIDDEN = {
 
 const NOTHING_SEEN = {
   heard: null,
+  failingSinceMs: null,
   rider: null,
   strays: null,
   history: NO_HISTORY,

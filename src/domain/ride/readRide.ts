@@ -8,6 +8,12 @@ import type { GpsState, LiveFigures, Measure, RideRules, Trend } from './types';
 /** Further than a roll across the car park. */
 const RIDING_ON_M = 100;
 
+/** A receiver under open sky has locked on by now. */
+const UNUSABLE_AFTER_MS = 20_000;
+
+/** Positions from masts and Wi-Fi come far apart, but not this far. */
+const STILL_COMING_MS = 60_000;
+
 /** What the rider sees at `nowMs`. */
 export function readRide(latest: Ride, rules: RideRules, nowMs: number): LiveFigures {
   const ride = atTime(latest, nowMs);
@@ -26,6 +32,7 @@ export function readRide(latest: Ride, rules: RideRules, nowMs: number): LiveFig
   return {
     phase,
     gps: gpsState(ride, isFresh, nowMs),
+    isSignalUnusable: isSignalUnusable(ride, nowMs),
     position: rider && {
       ...rider.position,
       accuracyM: rider.fix.accuracyM,
@@ -44,4 +51,9 @@ function gpsState({ heard }: Ride, isFresh: boolean, nowMs: number): GpsState {
   if (!heard) return 'searching';
   if (nowMs - heard.epochMs >= FRESH_MS) return 'lost';
   return heard.isGood && isFresh ? 'good' : 'weak';
+}
+
+function isSignalUnusable({ heard, failingSinceMs }: Ride, nowMs: number): boolean {
+  if (!heard || failingSinceMs === null || nowMs - heard.epochMs > STILL_COMING_MS) return false;
+  return heard.epochMs - failingSinceMs >= UNUSABLE_AFTER_MS;
 }

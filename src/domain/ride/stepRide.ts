@@ -94,6 +94,7 @@ function hear(ride: Ride, fix: Fix, nowMs: number): Ride {
   return {
     ...ride,
     heard: { epochMs, isGood: isAccurate(fix) && fix.accuracyM <= GOOD_ACCURACY_M },
+    failingSinceMs: ride.failingSinceMs ?? epochMs,
   };
 }
 
@@ -147,6 +148,6 @@ function show({ ride, rider, burns }: Advance, rules: RideRules, nowMs: number):
   const history = extendHistory(ride.history, point);
   const arrival = { nowMs, ageMs: nowMs - clockTimeOf(ride, point, nowMs) };
   const { signals, beeps } = stepSignals(ride.signals, history, point, rules, arrival);
-  const next = { ...ride, rider, strays: null, history, signals };
+  const next = { ...ride, rider, failingSinceMs: null, strays: null, history, signals };
   return ride.isJoined ? { ride: next, point, burns, beeps } : storeNothing(next);
 }

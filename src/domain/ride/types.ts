@@ -52,6 +52,8 @@ export type RideRules = Pick<Settings, 'weightKg' | 'thresholdWindowS' | 'speedB
 export interface LiveFigures {
   phase: RidePhase;
   gps: GpsState;
+  /** Fixes have been coming for 20 s, and none has passed. */
+  isSignalUnusable: boolean;
   position: RiderPosition | null;
   speed: Trend;
   elevation: Trend;

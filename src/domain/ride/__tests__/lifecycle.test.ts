@@ -137,6 +137,16 @@ test('the GPS state goes by what the receiver last said', () => {
   expect(readRide(ride, RULES, at(9)).gps).toBe('lost');
 });
 
+test.each([1, 10])('the signal is unusable after 20 s of failing fixes %i s apart', (everyS) => {
+  const { seen, ride } = play(
+    road([[20, 18]], [everyS]).map((fix) => ({ ...fix, accuracyM: 2000 })),
+  );
+  expect(seen.findIndex(({ isSignalUnusable }) => isSignalUnusable)).toBe(20 / everyS);
+  expect(play([STEADY[21]!], { from: ride }).last.isSignalUnusable).toBe(false);
+  expect(readRide(ride, RULES, at(30)).isSignalUnusable).toBe(true);
+  expect(readRide(ride, RULES, at(90)).isSignalUnusable).toBe(false);
+});
+
 test('a cached fix from an hour ago leaves the receiver searching', () => {
   const { last } = play([later(-3600)(STEADY[0]!)], { clock: () => at(0) });
   expect(last).toMatchObject({
