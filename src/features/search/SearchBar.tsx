@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../../components/ui/Icon';
 import { ThemedInput } from '../../components/ui/ThemedInput';
