@@ -42,9 +42,9 @@ export function createImportTotals(): ImportTotals {
   }
 
   function movingPartOf(stepS: number): number {
-    const fromMs = speed?.speedMs ?? 0;
+    const fromSpeedMs = speed?.speedMs ?? 0;
     speed = filterSpeed(speed, sinceTimeM / stepS, stepS);
-    const { movingS, coveredM } = effortOf(sinceTimeM, stepS, fromMs, speed.readingMs);
+    const { movingS, coveredM } = effortOf(sinceTimeM, stepS, fromSpeedMs, speed.speedReadingMs);
     timedM += sinceTimeM;
     movingM += coveredM;
     return movingS;

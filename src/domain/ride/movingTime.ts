@@ -19,14 +19,21 @@ export const NO_EFFORT: Effort = { movingS: 0, coveredM: 0 };
  * anything like those speeds is a tunnel and counts in full. Any other held a wait, and is
  * credited only the time that its distance needs.
  */
-export function effortOf(stepM: number, stepS: number, fromMs: number, toMs: number): Effort {
+export function effortOf(
+  stepM: number,
+  stepS: number,
+  fromSpeedMs: number,
+  toSpeedMs: number,
+): Effort {
   if (stepS <= GAP_S) {
-    return toMs >= MIN_MOVING_SPEED_MS ? { movingS: stepS, coveredM: toMs * stepS } : NO_EFFORT;
+    return toSpeedMs >= MIN_MOVING_SPEED_MS
+      ? { movingS: stepS, coveredM: toSpeedMs * stepS }
+      : NO_EFFORT;
   }
-  const paceMs = Math.max(fromMs, toMs);
-  if (stepM / stepS >= Math.max(paceMs / 2, MIN_MOVING_SPEED_MS)) {
+  const likelySpeedMs = Math.max(fromSpeedMs, toSpeedMs);
+  if (stepM / stepS >= Math.max(likelySpeedMs / 2, MIN_MOVING_SPEED_MS)) {
     return { movingS: stepS, coveredM: stepM };
   }
-  if (paceMs < MIN_MOVING_SPEED_MS) return NO_EFFORT;
-  return { movingS: stepM / Math.max(paceMs, RIDING_SPEED_MS), coveredM: stepM };
+  if (likelySpeedMs < MIN_MOVING_SPEED_MS) return NO_EFFORT;
+  return { movingS: stepM / Math.max(likelySpeedMs, RIDING_SPEED_MS), coveredM: stepM };
 }

@@ -1,6 +1,6 @@
 import { shownArrow, trendOf } from './arrows';
 import { gradientPct } from './elevation';
-import { atTime, elapsedMs, type Ride } from './lifecycle';
+import { atTime, elapsedMs, type Ride } from './rideState';
 import { FRESH_MS, shownElevation, shownSpeedMs } from './rider';
 import { totalsOf } from './tally';
 import type { GpsState, LiveFigures, Measure, RideRules, Trend } from './types';

@@ -11,7 +11,7 @@ export {
   startRide,
   stopRide,
   type Ride,
-} from './lifecycle';
+} from './rideState';
 export { readRide } from './readRide';
 export { HISTORY_S } from './rollingAverage';
 export { stepRide, type RideStep } from './stepRide';

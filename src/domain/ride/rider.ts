@@ -44,7 +44,7 @@ export interface Move {
 
 /** Begins a run of fixes. Any earlier estimate still limits the speed that can be believed. */
 export function placeRider(earlier: Rider | null, fix: Fix): Rider {
-  const readingMs = reportedSpeedMs(fix);
+  const speedReadingMs = reportedSpeedMs(fix);
   const stepS = earlier ? secondsBetween(earlier.fix, fix) : 0;
   return {
     fix,
@@ -54,9 +54,9 @@ export function placeRider(earlier: Rider | null, fix: Fix): Rider {
     standstill: standAt(fix),
     isUnsure: true,
     speed:
-      readingMs === null
+      speedReadingMs === null
         ? null
-        : filterSpeed(earlier?.speed ?? null, readingMs, stepS, fix.accuracyM),
+        : filterSpeed(earlier?.speed ?? null, speedReadingMs, stepS, fix.accuracyM),
     speedFix: fix,
     elevation: fix.altM === null ? null : filterElevation(null, fix.altM, 0, 0),
     elevationEpochMs: fix.epochMs,
@@ -114,9 +114,9 @@ export function shownElevation({ fix, elevation, elevationEpochMs }: Rider): Ele
 function nextSpeed({ speed, speedFix, standstill, headingDeg }: Rider, fix: Fix): SpeedFilter {
   const stepS = secondsBetween(speedFix, fix);
   if (speed && stepS < SHORTEST_READING_S) return speed;
-  const readingMs =
+  const speedReadingMs =
     reportedSpeedMs(fix) ?? derivedSpeedMs(speedFix, fix, standstill ? null : headingDeg);
-  return filterSpeed(speed, readingMs, stepS, fix.accuracyM);
+  return filterSpeed(speed, speedReadingMs, stepS, fix.accuracyM);
 }
 
 function nextPlace(
@@ -125,7 +125,7 @@ function nextPlace(
   speed: SpeedFilter,
 ): Pick<Rider, 'position' | 'standstill'> & { effort: Effort } {
   const stepS = secondsBetween(before.fix, fix);
-  const isRolling = speed.readingMs >= REST_SPEED_MS;
+  const isRolling = speed.speedReadingMs >= REST_SPEED_MS;
   const effort = effortOf(
     distanceM(before.fix, fix),
     stepS,

@@ -10,7 +10,7 @@ import {
   overrulesTrack,
   usableAltitudeM,
 } from './gates';
-import { clockTimeOf, compareClocks, type Ride } from './lifecycle';
+import { clockTimeOf, compareClocks, type Ride } from './rideState';
 import { RIDING_SPEED_MS } from './movingTime';
 import {
   FRESH_MS,

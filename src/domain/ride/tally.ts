@@ -48,7 +48,7 @@ export function totalsOf(
     distanceM,
     movingTimeS,
     elapsedTimeS,
-    maxSpeedMs: top.maxMs,
+    maxSpeedMs: top.maxSpeedMs,
     avgSpeedMs: movingTimeS > 0 ? distanceM / movingTimeS : 0,
     elevGainM: climb.gainM,
     elevLossM: climb.lossM,
@@ -62,7 +62,7 @@ export function tallyOf(totals: Totals): Tally {
     distanceM,
     movingTimeS,
     caloriesKcal,
-    top: { ...NO_TOP_SPEED, maxMs: maxSpeedMs },
+    top: { ...NO_TOP_SPEED, maxSpeedMs: maxSpeedMs },
     climb: { ...NO_CLIMB, gainM: elevGainM, lossM: elevLossM },
   };
 }

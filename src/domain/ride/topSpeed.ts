@@ -1,26 +1,31 @@
 const TOP_WINDOW_S = 3;
 
 export interface TopSpeed {
-  maxMs: number;
+  maxSpeedMs: number;
   /** The two readings before this one, for a median that drops a lone spike. */
-  lastMs: number;
-  olderMs: number;
+  lastSpeedMs: number;
+  olderSpeedMs: number;
   /** The medians that cover the window, newest first. */
   recent: readonly (readonly [speedMs: number, spanS: number])[];
 }
 
-export const NO_TOP_SPEED: TopSpeed = { maxMs: 0, lastMs: 0, olderMs: 0, recent: [] };
+export const NO_TOP_SPEED: TopSpeed = {
+  maxSpeedMs: 0,
+  lastSpeedMs: 0,
+  olderSpeedMs: 0,
+  recent: [],
+};
 
 /** Keeps the highest speed smoothed over 3 seconds. */
 export function trackTopSpeed(top: TopSpeed, speedMs: number, stepS: number): TopSpeed {
-  const { lastMs, olderMs } = top;
-  const medianMs = Math.max(
-    Math.min(lastMs, olderMs),
-    Math.min(Math.max(lastMs, olderMs), speedMs),
+  const { lastSpeedMs, olderSpeedMs } = top;
+  const medianSpeedMs = Math.max(
+    Math.min(lastSpeedMs, olderSpeedMs),
+    Math.min(Math.max(lastSpeedMs, olderSpeedMs), speedMs),
   );
   let filledS = Math.min(stepS, TOP_WINDOW_S);
-  let coveredM = medianMs * filledS;
-  const recent: TopSpeed['recent'][number][] = [[medianMs, filledS]];
+  let coveredM = medianSpeedMs * filledS;
+  const recent: TopSpeed['recent'][number][] = [[medianSpeedMs, filledS]];
   for (const entry of top.recent) {
     const spanS = Math.min(entry[1], TOP_WINDOW_S - filledS);
     if (spanS <= 0) break;
@@ -29,9 +34,9 @@ export function trackTopSpeed(top: TopSpeed, speedMs: number, stepS: number): To
     coveredM += entry[0] * spanS;
   }
   return {
-    maxMs: Math.max(top.maxMs, coveredM / TOP_WINDOW_S),
-    lastMs: speedMs,
-    olderMs: lastMs,
+    maxSpeedMs: Math.max(top.maxSpeedMs, coveredM / TOP_WINDOW_S),
+    lastSpeedMs: speedMs,
+    olderSpeedMs: lastSpeedMs,
     recent,
   };
 }

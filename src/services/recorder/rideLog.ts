@@ -1,20 +1,13 @@
-import { OUTLINE_POINTS, outlineOf } from '../../domain/outline';
 import type { RideStep } from '../../domain/ride/ride';
 import type { CalorieBurn } from '../../domain/ride/types';
 import { nameRide } from '../../domain/rideName';
-import {
-  NO_TOTALS,
-  splitBySegment,
-  type RidePoint,
-  type Totals,
-  type Track,
-} from '../../domain/track';
+import { newTrack, type RidePoint, type Totals, type Track } from '../../domain/track';
 import { newId } from '../../lib/ids';
 import { createQueue } from '../../lib/queue';
 import { addBurns } from '../db/calorieRecords';
 import type { Database } from '../db/database';
 import { deleteCheckpoint, putCheckpoint } from '../db/rideCheckpoints';
-import { insertPoints, samplePoints } from '../db/trackPoints';
+import { insertPoints, selectOutline, selectPoints } from '../db/trackPoints';
 import { deleteTrack, putTrack } from '../db/tracks';
 import type { Sql } from '../ports/sql';
 
@@ -44,18 +37,13 @@ export interface RideLog {
 }
 
 export function newRideTrack(startedAt: Date): Track {
-  return {
-    ...NO_TOTALS,
+  return newTrack({
     id: newId('ride'),
     name: nameRide(startedAt),
     source: 'recorded',
     state: 'recording',
     startedAt: startedAt.toISOString(),
-    endedAt: null,
-    pointCount: 0,
-    outline: [],
-    contentHash: null,
-  };
+  });
 }
 
 export function openRideLog(database: Database, opened: Track, standing: () => Standing): RideLog {
@@ -99,14 +87,14 @@ export function openRideLog(database: Database, opened: Track, standing: () => S
 }
 
 async function closeTrack(sql: Sql, track: Track): Promise<Track> {
-  const sample = await samplePoints(sql, track, OUTLINE_POINTS);
+  const [last] = await selectPoints(sql, track.id, track.pointCount - 1, track.pointCount);
   // The last point's time, because a recovered ride may be saved days after it ended.
-  const endedAt = new Date(sample.at(-1)?.epochMs ?? track.startedAt).toISOString();
+  const endedAt = new Date(last?.epochMs ?? track.startedAt).toISOString();
   const saved: Track = {
     ...track,
     state: 'saved',
     endedAt,
-    outline: outlineOf(splitBySegment(sample)),
+    outline: await selectOutline(sql, track),
   };
   await putTrack(sql, saved);
   await deleteCheckpoint(sql, track.id);

@@ -70,15 +70,15 @@ test('a fix is stored exactly when it is within 30 m of accuracy and 30 m/s of t
     nearLimit,
     nearLimit,
     fc.integer({ min: -2, max: 9 }),
-    (accuracyM, jumpMs, stepS) => {
+    (accuracyM, jumpSpeedMs, stepS) => {
       const last = road([[20, 18]]).at(-1)!;
       const fix = {
-        ...moved(last, 0, jumpMs * stepS),
+        ...moved(last, 0, jumpSpeedMs * stepS),
         accuracyM,
         epochMs: last.epochMs + stepS * 1000,
       };
       const { points } = play([fix], { from: before.ride });
-      expect(points).toHaveLength(stepS > 0 && accuracyM <= 30 && jumpMs <= 30 ? 1 : 0);
+      expect(points).toHaveLength(stepS > 0 && accuracyM <= 30 && jumpSpeedMs <= 30 ? 1 : 0);
     },
   );
   fc.assert(gates, { ...RUNS, numRuns: 400 });
