@@ -2,6 +2,7 @@
 export {
   checkpointOf,
   clockTimeOf,
+  closeSpell,
   createRide,
   interruptRide,
   pauseRide,

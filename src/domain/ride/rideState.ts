@@ -19,6 +19,8 @@ export interface Ride {
   segment: number;
   /** The next point may be joined to the last one. */
   isJoined: boolean;
+  /** The recording that Pause ended, while fixes taken during it may still be on their way. */
+  endedSpell: { sinceMs: number; untilMs: number } | null;
   riddenWhilePausedM: number;
   /** The phone's clock when it was last looked at. */
   clockMs: number;
@@ -38,6 +40,7 @@ const NOTHING_RIDDEN = {
   tally: NO_TALLY,
   segment: -1,
   isJoined: false,
+  endedSpell: null,
   riddenWhilePausedM: 0,
 } satisfies Partial<Ride>;
 
@@ -68,14 +71,19 @@ export function startRide(ride: Ride, epochMs: number): Ride {
 
 export function pauseRide(ride: Ride, epochMs: number): Ride {
   if (ride.phase !== 'recording') return ride;
-  const timed = atTime(ride, epochMs);
+  const timed = closeSpell(atTime(ride, epochMs));
   return {
     ...timed,
     phase: 'paused',
     earlierMs: elapsedMs(timed, epochMs),
-    isJoined: false,
+    endedSpell: { sinceMs: timed.sinceMs, untilMs: epochMs },
     riddenWhilePausedM: 0,
   };
+}
+
+/** No more fixes from before the last Pause will be recorded. */
+export function closeSpell(ride: Ride): Ride {
+  return ride.endedSpell ? { ...ride, endedSpell: null, isJoined: false } : ride;
 }
 
 export function resumeRide(ride: Ride, epochMs: number): Ride {
@@ -85,7 +93,7 @@ export function resumeRide(ride: Ride, epochMs: number): Ride {
 
 export function stopRide(ride: Ride, epochMs: number): Ride {
   if (ride.phase === 'idle') return ride;
-  return { ...pauseRide(ride, epochMs), phase: 'idle' };
+  return { ...closeSpell(pauseRide(ride, epochMs)), phase: 'idle' };
 }
 
 /** The app died. Pauses a restored ride as of its checkpoint, which leaves the dead time out. */
@@ -141,5 +149,5 @@ export function clockTimeOf(
 
 /** After either clock is set back, every new fix would seem older than the last. */
 function forgetFixes(ride: Ride): Ride {
-  return { ...ride, ...NOTHING_SEEN, isJoined: false };
+  return { ...ride, ...NOTHING_SEEN, isJoined: false, endedSpell: null };
 }

@@ -10,7 +10,7 @@ import {
   overrulesTrack,
   usableAltitudeM,
 } from './gates';
-import { clockTimeOf, compareClocks, type Ride } from './rideState';
+import { clockTimeOf, closeSpell, compareClocks, type Ride } from './rideState';
 import { RIDING_SPEED_MS } from './movingTime';
 import {
   FRESH_MS,
@@ -54,7 +54,8 @@ export function stepRide(before: Ride, received: Fix, rules: RideRules, nowMs: n
   const latest = timed.strays?.last ?? timed.rider?.fix;
   const isOld = latest !== undefined && fix.epochMs <= latest.epochMs;
   if (isOld || isFromTheFuture(timed.skew, fix.epochMs, nowMs)) return storeNothing(timed);
-  const ride = hear(timed, fix, nowMs);
+  const isAfterPause = fix.epochMs + timed.skew.offsetMs >= (timed.endedSpell?.untilMs ?? Infinity);
+  const ride = hear(isAfterPause ? closeSpell(timed) : timed, fix, nowMs);
   return isAccurate(fix) ? follow(ride, fix, rules, nowMs) : storeNothing(ride);
 }
 
@@ -104,8 +105,9 @@ function isForgotten(ride: Ride, rider: Rider, fix: Fix): boolean {
   return fix.epochMs - rider.fix.epochMs > FORGOTTEN_MS && (!ride.isJoined || isFirstFix);
 }
 
-function isRecorded(ride: Ride, { fix }: Rider): boolean {
-  return ride.phase === 'recording' && fix.epochMs + ride.skew.offsetMs >= ride.sinceMs;
+function isRecorded({ phase, sinceMs, endedSpell, skew }: Ride, { fix }: Rider): boolean {
+  if (phase !== 'recording' && !endedSpell) return false;
+  return fix.epochMs + skew.offsetMs >= (endedSpell?.sinceMs ?? sinceMs);
 }
 
 /** Nothing is counted on the way to this fix. While recording, it opens a segment. */
@@ -149,5 +151,6 @@ function show({ ride, rider, burns }: Advance, rules: RideRules, nowMs: number):
   const arrival = { nowMs, ageMs: nowMs - clockTimeOf(ride, point, nowMs) };
   const { signals, beeps } = stepSignals(ride.signals, history, point, rules, arrival);
   const next = { ...ride, rider, failingSinceMs: null, strays: null, history, signals };
-  return ride.isJoined ? { ride: next, point, burns, beeps } : storeNothing(next);
+  if (!ride.isJoined) return storeNothing(next);
+  return { ride: next, point, burns, beeps: ride.endedSpell ? [] : beeps };
 }

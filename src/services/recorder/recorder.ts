@@ -3,8 +3,8 @@ import { shallow } from 'zustand/vanilla/shallow';
 import {
   checkpointOf,
   clockTimeOf,
+  closeSpell,
   createRide,
-  interruptRide,
   pauseRide,
   readRide,
   resumeRide,
@@ -22,16 +22,11 @@ import type { Database } from '../db/database';
 import type { Notices } from '../notices';
 import type { Clock, Device } from '../ports/device';
 import { findOpenRide } from './findOpenRide';
+import { createRelaunch, type Relaunch } from './relaunch';
 import { createRideFeed } from './rideFeed';
 import { newRideTrack, openRideLog, type RideLog, type Standing } from './rideLog';
 import { createSilenceWatch } from './silenceWatch';
 import type { LiveState, Recorder, StopOutcome } from './types';
-
-/** After this long with no stored fix, a relaunched process counts the wait as dead time. */
-const DEAD_TIME_MS = 60_000;
-
-/** A screen this soon after launch means that the rider opened the app, though a fix came first. */
-const COLD_START_MS = 10_000;
 
 const MIN_POINTS_TO_SAVE = 2;
 
@@ -52,8 +47,7 @@ export function createRecorder(needs: Needs): Recorder {
   const silence = createSilenceWatch(device, clock);
   let ride = createRide();
   let log: RideLog | null = null;
-  let restored: { atEpochMs: number; lastStoredEpochMs: number; hasCarriedOn: boolean } | null =
-    null;
+  let relaunch: Relaunch | null = null;
 
   const live = createStore<LiveState>(() => ({
     ...readRide(ride, rules(), clock.now()),
@@ -76,11 +70,10 @@ export function createRecorder(needs: Needs): Recorder {
   }
 
   function standing(): Standing {
-    const nowMs = clock.now();
     return {
       state: ride.phase === 'recording' ? 'recording' : 'paused',
-      totals: readRide(ride, rules(), nowMs).totals,
-      checkpoint: checkpointOf(ride, nowMs),
+      totals: readRide(ride, rules(), ride.clockMs).totals,
+      checkpoint: checkpointOf(ride, ride.clockMs),
     };
   }
 
@@ -102,28 +95,19 @@ export function createRecorder(needs: Needs): Recorder {
     return commit();
   }
 
-  /** The first new fix after a launch with no screen decides whether the wait was dead time. */
-  function carryOn(fix: Fix, takenAtMs: number): void {
-    if (!restored || restored.hasCarriedOn || fix.epochMs <= restored.lastStoredEpochMs) return;
-    restored.hasCarriedOn = true;
-    const wasDead = fix.epochMs - restored.lastStoredEpochMs > DEAD_TIME_MS;
-    if (wasDead && ride.phase === 'recording') ride = resumeRide(interruptRide(ride), takenAtMs);
-  }
-
   async function take(fixes: readonly Fix[]): Promise<void> {
     const nowMs = clock.now();
     const points: RidePoint[] = [];
     for (const fix of [...fixes].sort((a, b) => a.epochMs - b.epochMs)) {
-      const takenAtMs = clockTimeOf(ride, fix, nowMs);
-      carryOn(fix, takenAtMs);
-      silence.hear(takenAtMs);
-      const step = stepRide(ride, fix, rules(), nowMs);
+      silence.hear(clockTimeOf(ride, fix, nowMs));
+      const step = (relaunch?.step ?? stepRide)(ride, fix, rules(), nowMs);
       ride = step.ride;
       if (step.point) points.push(step.point);
       log?.add(step);
       step.beeps.forEach((beep) => playBeep(beep));
     }
-    const hasNews = ride.phase === 'recording' || live.getState().isWriteFailing;
+    const hasNews =
+      points.length > 0 || ride.phase === 'recording' || live.getState().isWriteFailing;
     // Begun first, so that a fault in a drawing cannot cost a point, nor a slow disk delay a figure.
     const stored = hasNews && log?.isWriteDue() && commit();
     feed.add(points);
@@ -145,7 +129,7 @@ export function createRecorder(needs: Needs): Recorder {
     if (!closing) return { kind: 'no-ride' };
     const isKept = closing.written().pointCount + closing.unwritten().length >= MIN_POINTS_TO_SAVE;
     // Fixes go on arriving meanwhile, and must neither join the ride nor reopen its track.
-    ride = pauseRide(ride, clock.now());
+    ride = closeSpell(pauseRide(ride, clock.now()));
     log = null;
     try {
       await (isKept ? closing.save() : closing.discard());
@@ -171,7 +155,7 @@ export function createRecorder(needs: Needs): Recorder {
     const { lastStoredEpochMs } = found;
     ride = found.ride;
     log = openRideLog(database, found.track, standing);
-    restored = { atEpochMs: clock.now(), lastStoredEpochMs, hasCarriedOn: false };
+    relaunch = createRelaunch(clock.now(), lastStoredEpochMs);
     const heardAtMs = clockTimeOf(ride, { epochMs: lastStoredEpochMs }, clock.now());
     if (ride.phase === 'recording') silence.expectFrom(heardAtMs);
     feed.suspend();
@@ -179,14 +163,13 @@ export function createRecorder(needs: Needs): Recorder {
   }
 
   async function meetRider(): Promise<void> {
-    if (!restored || !log) return;
-    const { hasCarriedOn, atEpochMs } = restored;
-    restored = null;
+    if (!relaunch || !log) return;
+    const offered = relaunch.offer(ride, clock.now());
+    relaunch = null;
     feed.replay(log).catch((error) => notices.fail(error, 'not-loaded'));
-    if (hasCarriedOn && clock.now() - atEpochMs > COLD_START_MS) return;
+    if (!offered) return;
     silence.forget();
-    const held = hasCarriedOn ? pauseRide(ride, clock.now()) : interruptRide(ride);
-    await enter(held, { isRecovered: true });
+    await enter(offered, { isRecovered: true });
   }
 
   return {

@@ -282,3 +282,69 @@ test('an open ride whose checkpoint was dropped resumes from its totals, in a ne
   expectConsistent(resumed);
   expect(resumed.points.map(({ segment }) => segment).indexOf(1)).toBe(40);
 });
+
+describe.each([
+  { queued: 'already stored', lastS: 10 },
+  { queued: 'new', lastS: 11 },
+])('a fix left queued at a kill, $queued,', ({ lastS }) => {
+  const fixes = createTestRider().ride({ seconds: 610, kmh: 18 }, START);
+
+  async function relaunchLate() {
+    const { phone } = await startRide();
+    await deliverLive(phone, fixes.slice(0, 10));
+    jest.setSystemTime(START + 600_000);
+    const { recorder } = await launch(phone);
+    await phone.deliver([fixes[lastS - 1]]);
+    return { phone, recorder };
+  }
+
+  test('adds no dead time to the ride that is offered', async () => {
+    const { phone, recorder } = await relaunchLate();
+    await recorder.meetRider();
+    expect((await stored(phone)).track).toMatchObject({ state: 'paused', elapsedTimeS: lastS });
+  });
+
+  test('adds no dead time or distance to a ride that carries on', async () => {
+    const { phone } = await relaunchLate();
+    await deliverLive(phone, fixes.slice(-10));
+    const { track } = await stored(phone);
+    expect(track).toMatchObject({ state: 'recording', elapsedTimeS: lastS + 9 });
+    expect(track.distanceM).toBeLessThan(100);
+  });
+});
+
+test.each([
+  { liveFixes: 0, isResumed: false },
+  { liveFixes: 10, isResumed: false },
+  { liveFixes: 10, isResumed: true },
+])(
+  'fixes taken before Pause and delivered after it are kept (%j)',
+  async ({ liveFixes, isResumed }) => {
+    const { phone, recorder } = await startRide();
+    await deliverLive(phone, variedFixes().slice(0, liveFixes));
+    jest.setSystemTime(START + 30_500);
+    await recorder.pause();
+    jest.setSystemTime(START + 70_500);
+    if (isResumed) await recorder.resume();
+    jest.setSystemTime(START + 80_000);
+    await phone.deliver(variedFixes().slice(liveFixes));
+
+    const ride = await stored(phone);
+    expectConsistent(ride);
+    expect(ride.points.map(({ segment }) => segment)).toEqual([
+      ...Array<number>(30).fill(0),
+      ...Array<number>(isResumed ? 10 : 0).fill(1),
+    ]);
+  },
+);
+
+test('a late batch during a save leaves the saved ride and the tiles in agreement', async () => {
+  const { phone, recorder } = await startRide();
+  await deliverLive(phone, variedFixes().slice(0, 10));
+  jest.setSystemTime(START + 80_000);
+  phone.beforeStatement = () => recorder.take(variedFixes());
+  await recorder.stop();
+  const saved = await stored(phone);
+  expectConsistent(saved);
+  expect(saved.track).toMatchObject(recorder.live.getState().totals);
+});
