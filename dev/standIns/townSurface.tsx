@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 import { PlainSurface, type BackdropProps } from '../../src/components/map/PlainSurface';
@@ -6,8 +7,10 @@ import { METRES_PER_DEGREE, toRadians } from '../../src/domain/geo';
 import { project, worldWidthDp } from '../../src/domain/map/camera';
 import { clamp } from '../../src/domain/numbers';
 import type { MapService } from '../../src/services/map/mapService';
+import { FONT_FILES } from '../../src/theme/fonts';
 import { PALETTES } from '../town/map/palette';
-import { createTownPainter } from '../town/map/townCanvas';
+import { startPainter } from '../town/map/painter';
+import { showTownOn } from '../town/map/townCanvas';
 import { TOWN_CENTRE } from '../town/plan';
 
 /** Once round the world at the latitude of the town. */
@@ -20,14 +23,12 @@ const EDGE_M = 12_000;
 
 /** The app's plain map with Alderford behind it, and a mouse wheel in place of a pinch. */
 export function createTownSurface(map: MapService): MapSurface {
-  let painter: ReturnType<typeof createTownPainter> | undefined;
-  const paintOn: NonNullable<typeof painter> = (canvas) =>
-    (painter ??= createTownPainter())(canvas);
+  const paint = startPainter(Asset.fromModule(FONT_FILES.Inter_500Medium).uri);
 
   function Town({ camera, centre, width, height }: BackdropProps): ReactNode {
     const palette = PALETTES[useUnistyles().theme.scheme];
     const [canvas, setCanvas] = useState<HTMLCanvasElement | null>(null);
-    const show = useMemo(() => canvas && paintOn(canvas), [canvas]);
+    const show = useMemo(() => canvas && showTownOn(canvas, paint), [canvas]);
     const metresPerPx = PARALLEL_M / worldWidthDp(camera.zoom);
     const square = project({ ...camera, headingDeg: 0 }, TOWN_CENTRE);
     const [eastM, northM] = [-square.x * metresPerPx, square.y * metresPerPx];

@@ -1,17 +1,7 @@
-import type { Ground } from '../plan';
 import type { Palette } from './palette';
 import type { Scenery } from './scenery';
 import { metresApart } from './shapes';
-
-/** A round part of the town, drawn about the canvas's origin with `headingRad` upwards. */
-export interface Vista {
-  centre: Ground;
-  radiusM: number;
-  metresPerPx: number;
-  headingRad: number;
-  /** From metres east and north to pixels. */
-  toCanvas: DOMMatrix;
-}
+import type { Vista } from './vista';
 
 /** One pass of the brush: a line if it has a width, else a filled area. */
 interface Coat {
@@ -45,7 +35,7 @@ const COATS: Coat[] = [
 ];
 
 export function paintScenery(
-  pen: CanvasRenderingContext2D,
+  pen: OffscreenCanvasRenderingContext2D,
   scenery: Scenery,
   { centre, radiusM, metresPerPx, toCanvas }: Vista,
   palette: Palette,

@@ -1,84 +1,65 @@
-import { toRadians, wrapDegrees } from '../../../src/domain/geo';
-import type { Ground } from '../plan';
-import { writeLabels } from './labels';
-import { layStreets } from './layout';
-import { paintLabels } from './paintLabels';
-import { paintScenery, type Vista } from './paintScenery';
-import type { Palette } from './palette';
-import { buildScenery } from './scenery';
+import { wrapDegrees } from '../../../src/domain/geo';
+import type { Paint } from './painter';
 import { metresApart } from './shapes';
-
-interface TownView {
-  centre: Ground;
-  metresPerPx: number;
-  headingDeg: number;
-  /** From the centre to the furthest corner of the map. */
-  radiusPx: number;
-  palette: Palette;
-}
-
-/** Painted beyond the view, so that most frames only have to slide the canvas. */
-const MARGIN_PX = 120;
+import { MARGIN_PX, vistaOf, type TownView } from './vista';
 
 /** While the map zooms or turns, the last painting is stretched and leaned up to these limits. */
-const MOST_STRETCH = 2;
+const MOST_STRETCH = 1.6;
 const MOST_LEAN_DEG = 30;
 
 /** It is painted afresh, sharp and with level names, once that has stopped for this long. */
 const SETTLE_MS = 200;
 
-/** Shows a view on a canvas whose middle lies at the view's centre. */
-export type ShowTown = (view: TownView) => void;
+/** Shows each view on a canvas whose middle lies at the view's centre. */
+export function showTownOn(canvas: HTMLCanvasElement, paint: Paint): (view: TownView) => void {
+  let painted: TownView | undefined;
+  let latest: TownView | undefined;
+  let isPainting = false;
+  let settling: ReturnType<typeof setTimeout> | undefined;
 
-export function createTownPainter(): (canvas: HTMLCanvasElement) => ShowTown {
-  const streets = layStreets();
-  const scenery = buildScenery(streets);
-  const labels = writeLabels(streets);
-
-  function paint(canvas: HTMLCanvasElement, view: TownView): void {
-    const sidePx = 2 * Math.ceil(view.radiusPx + MARGIN_PX);
-    canvas.width = canvas.height = sidePx * devicePixelRatio;
-    canvas.style.width = `${sidePx}px`;
-    const pen = canvas.getContext('2d');
-    if (!pen) throw new Error('This browser cannot draw on a canvas');
-    pen.scale(devicePixelRatio, devicePixelRatio);
-    pen.translate(sidePx / 2, sidePx / 2);
-    paintScenery(pen, scenery, vistaOf(view), view.palette);
-    paintLabels(pen, labels, vistaOf(view), view.palette);
+  function refresh(): void {
+    if (!latest) return;
+    if (painted) {
+      const slide = vistaOf(latest).toCanvas.multiply(vistaOf(painted).toCanvas.inverse());
+      canvas.style.transform = slide.toString();
+      if (covers(painted, latest) && (settling || !isDistorted(painted, latest))) return;
+    }
+    if (!isPainting) void repaint(latest);
   }
 
-  return (canvas) => {
-    let painted: TownView | undefined;
-    let latest: TownView | undefined;
-    let settling: ReturnType<typeof setTimeout> | undefined;
+  async function repaint(view: TownView): Promise<void> {
+    isPainting = true;
+    const painting = await paint(view);
+    canvas.style.width = canvas.style.height = `${painting.width / devicePixelRatio}px`;
+    canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(painting);
+    painted = view;
+    isPainting = false;
+    refresh();
+  }
 
-    function show(view: TownView): void {
-      if (!painted || !covers(painted, view)) paint(canvas, (painted = view));
-      const slide = vistaOf(view).toCanvas.multiply(vistaOf(painted).toCanvas.inverse());
-      canvas.style.transform = slide.toString();
-      if (latest?.metresPerPx !== view.metresPerPx || latest.headingDeg !== view.headingDeg) {
-        clearTimeout(settling);
-        if (isDistorted(painted, view)) settling = setTimeout(settle, SETTLE_MS);
-      }
-      latest = view;
+  function settle(): void {
+    settling = undefined;
+    refresh();
+  }
+
+  return (view) => {
+    if (latest?.metresPerPx !== view.metresPerPx || latest.headingDeg !== view.headingDeg) {
+      clearTimeout(settling);
+      settling = setTimeout(settle, SETTLE_MS);
     }
-
-    function settle(): void {
-      painted = undefined;
-      if (latest) show(latest);
-    }
-
-    return show;
+    latest = view;
+    refresh();
   };
 }
 
+/** Half the margin is kept in hand for the time that the next painting takes. */
 function covers(painted: TownView, wanted: TownView): boolean {
-  const reachM = metresApart(painted.centre, wanted.centre) + wanted.radiusPx * wanted.metresPerPx;
+  const reachM = (wanted.radiusPx + MARGIN_PX / 2) * wanted.metresPerPx;
   return (
     painted.palette === wanted.palette &&
     painted.metresPerPx / wanted.metresPerPx <= MOST_STRETCH &&
     leanDeg(painted, wanted) < MOST_LEAN_DEG &&
-    reachM < vistaOf(painted).radiusM
+    metresApart(painted.centre, wanted.centre) + reachM < vistaOf(painted).radiusM
   );
 }
 
@@ -90,17 +71,4 @@ function isDistorted(painted: TownView, wanted: TownView): boolean {
 
 function leanDeg(painted: TownView, wanted: TownView): number {
   return Math.abs(wrapDegrees(wanted.headingDeg - painted.headingDeg));
-}
-
-function vistaOf({ centre, metresPerPx, headingDeg, radiusPx }: TownView): Vista {
-  return {
-    centre,
-    metresPerPx,
-    radiusM: (radiusPx + MARGIN_PX) * metresPerPx,
-    headingRad: toRadians(headingDeg),
-    toCanvas: new DOMMatrix()
-      .rotate(-headingDeg)
-      .scale(1 / metresPerPx, -1 / metresPerPx)
-      .translate(-centre.eastM, -centre.northM),
-  };
 }
