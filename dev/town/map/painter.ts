@@ -1,10 +1,5 @@
+import type { Order } from './painter.worker';
 import type { TownView } from './vista';
-
-export interface Order {
-  view: TownView;
-  pixelRatio: number;
-  fontUrl: string;
-}
 
 export type Paint = (view: TownView) => Promise<ImageBitmap>;
 

@@ -1,10 +1,15 @@
 import { writeLabels } from './labels';
 import { layStreets } from './layout';
-import type { Order } from './painter';
 import { LABEL_FONT, paintLabels } from './paintLabels';
 import { paintScenery } from './paintScenery';
 import { buildScenery } from './scenery';
-import { MARGIN_PX, vistaOf } from './vista';
+import { MARGIN_PX, vistaOf, type TownView } from './vista';
+
+export interface Order {
+  view: TownView;
+  pixelRatio: number;
+  fontUrl: string;
+}
 
 /** A worker does not share the page's fonts. */
 declare const fonts: Set<FontFace>;
