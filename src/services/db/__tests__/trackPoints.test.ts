@@ -65,3 +65,10 @@ test.each([
   const sample = await database.read((sql) => samplePoints(sql, track, 5));
   expect(sample.map(({ altM }) => altM)).toEqual(expected);
 });
+
+test('an aborted walk reads no further page', async () => {
+  const walk = new AbortController();
+  const visit = jest.fn(() => walk.abort());
+  await forEachPointPage(database, await store(numbered(2500)), visit, walk.signal);
+  expect(visit).toHaveBeenCalledTimes(1);
+});
