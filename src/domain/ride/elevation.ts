@@ -22,6 +22,9 @@ const STEEPEST_SLOPE = 0.5;
 /** From one reading to the next, noise stays within this. More is a glitch or a change of source. */
 const GLITCH_M = 15;
 
+/** A glitch that lasts this long is the new level. */
+const NEW_LEVEL_S = 10;
+
 /** The stretch of road that the gradient speaks of on clean altitude. Slack lengthens it. */
 const GRADIENT_RUN_M = 40;
 
@@ -30,6 +33,10 @@ export interface Elevation {
   altM: number;
   smoothedM: number;
   readingM: number;
+  /** How long readings have been out of reach of that one. */
+  doubtedS: number | null;
+  /** The part of the latest change that was ridden. */
+  climbedM: number;
   noise: Noise;
   /** The recent rise and run, both fading with distance. */
   riseM: number;
@@ -38,7 +45,7 @@ export interface Elevation {
 
 /**
  * The smoothed altitude tows the shown one on a slack line. Wander within the slack moves
- * nothing, while a real hill pulls it taut and is followed with no further lag.
+ * nothing, while a real hill pulls it taut and is followed with no further lag. At rest it is frozen.
  */
 export function filterElevation(
   elevation: Elevation | null,
@@ -46,12 +53,13 @@ export function filterElevation(
   stepM: number,
   stepS: number,
 ): Elevation {
-  if (!elevation) {
-    return { altM: readingM, smoothedM: readingM, readingM, noise: USUAL_NOISE, riseM: 0, runM: 0 };
-  }
-  if (stepM === 0) return atRest(elevation, readingM, stepS);
+  if (!elevation) return { ...levelAt(readingM), noise: USUAL_NOISE, riseM: 0, runM: 0 };
+  if (stepM === 0 && elevation.runM > 0) return freeze(elevation, readingM);
   const changeM = readingM - elevation.readingM;
-  if (Math.abs(changeM) > GLITCH_M + STEEPEST_SLOPE * stepM) return { ...elevation, readingM };
+  if (Math.abs(changeM) > GLITCH_M + STEEPEST_SLOPE * stepM) {
+    return doubt(elevation, readingM, stepS);
+  }
+  if (stepM === 0) return settle(elevation, readingM, stepS);
   const noise = observeNoise(elevation.noise, changeM, stepS);
   const smoothedM = approach(
     elevation.smoothedM,
@@ -68,6 +76,8 @@ export function filterElevation(
     altM: elevation.altM + riseM,
     smoothedM,
     readingM,
+    doubtedS: null,
+    climbedM: riseM,
     noise,
     riseM: elevation.riseM * kept + riseM,
     runM: elevation.runM * kept + stepM,
@@ -79,11 +89,34 @@ export function gradientPct({ riseM, runM }: Elevation): number | null {
   return runM < GRADIENT_RUN_M / 2 ? null : (100 * riseM) / runM;
 }
 
-/** A rider at rest keeps their height, except that a receiver's first guess may still improve. */
-function atRest(elevation: Elevation, readingM: number, stepS: number): Elevation {
-  if (elevation.runM > 0) return { ...elevation, readingM };
+function levelAt(readingM: number): Omit<Elevation, 'noise' | 'riseM' | 'runM'> {
+  return { altM: readingM, smoothedM: readingM, readingM, doubtedS: null, climbedM: 0 };
+}
+
+/** Nobody rode such a leap, so it is never climb: it passes, or it becomes the new level. */
+function doubt(elevation: Elevation, readingM: number, stepS: number): Elevation {
+  const doubtedS = elevation.doubtedS === null ? 0 : elevation.doubtedS + stepS;
+  return {
+    ...elevation,
+    ...(doubtedS < NEW_LEVEL_S ? { doubtedS, climbedM: 0 } : levelAt(readingM)),
+  };
+}
+
+/** A leap during a rest is not taken up, so that it is still doubted when the rider moves off. */
+function freeze(elevation: Elevation, readingM: number): Elevation {
+  const isLeap = Math.abs(readingM - elevation.smoothedM) > GLITCH_M;
+  return {
+    ...elevation,
+    readingM: isLeap ? elevation.readingM : readingM,
+    doubtedS: null,
+    climbedM: 0,
+  };
+}
+
+/** Until the rider first sets off, the receiver's opening guess may still improve. */
+function settle(elevation: Elevation, readingM: number, stepS: number): Elevation {
   const altM = approach(elevation.altM, readingM, stepS, SMOOTHING_S_PER_NOISE_M);
-  return { ...elevation, altM, smoothedM: altM, readingM };
+  return { ...elevation, ...levelAt(altM), readingM };
 }
 
 function approach(fromM: number, toM: number, stepS: number, smoothingS: number): number {

@@ -1,14 +1,11 @@
 import { distanceM } from '../geo';
 import type { Totals, TrackPoint } from '../track';
 import { filterElevation, type Elevation } from './elevation';
-import { usableAltitudeM } from './gates';
+import { MAX_SPEED_MS, usableAltitudeM } from './gates';
 import { createImportClock } from './importClock';
-import { effortOf } from './movingTime';
+import { effortOf, TOURING_SPEED_MS } from './movingTime';
 import { filterSpeed, type SpeedFilter } from './speed';
 import { addLeg, NO_TALLY, totalsOf } from './tally';
-
-/** Points with no usable time are taken at a touring pace, so that altitude can be smoothed. */
-const ASSUMED_SPEED_MS = 5;
 
 interface ImportTotals {
   add(point: TrackPoint): void;
@@ -33,12 +30,12 @@ export function createImportTotals(): ImportTotals {
 
   function riseTo(altM: number | null, stepS: number): number {
     if (altM === null) return 0;
-    const fromM = elevation?.altM ?? altM;
-    const spanS = stepS || sinceAltitudeM / ASSUMED_SPEED_MS;
+    // Altitude is smoothed over time, so a step with no usable time is taken at a touring pace.
+    const isTimed = sinceAltitudeM < MAX_SPEED_MS * stepS;
+    const spanS = isTimed ? stepS : sinceAltitudeM / TOURING_SPEED_MS;
     elevation = filterElevation(elevation, altM, sinceAltitudeM, spanS);
-    const riseM = sinceAltitudeM > 0 ? elevation.altM - fromM : 0;
     sinceAltitudeM = 0;
-    return riseM;
+    return elevation.climbedM;
   }
 
   function movingPartOf(stepS: number): number {
@@ -73,13 +70,19 @@ export function createImportTotals(): ImportTotals {
   function totals(): Totals {
     const sums = totalsOf(tally, clock.elapsedS());
     if (sums.movingTimeS === 0) return sums;
-    return {
-      ...sums,
-      // Only the timed part of a track can have a speed.
-      avgSpeedMs: timedM / sums.movingTimeS,
-      // A handful of points is too few for the smoothed maximum to reach their own pace.
-      maxSpeedMs: Math.max(sums.maxSpeedMs, movingM / sums.movingTimeS),
-    };
+    const movingSpeedMs = movingM / sums.movingTimeS;
+    // Nobody rode to such times. They tell when a planned route's points were made.
+    if (movingSpeedMs > MAX_SPEED_MS) {
+      return { ...sums, movingTimeS: 0, elapsedTimeS: 0, avgSpeedMs: 0, maxSpeedMs: 0 };
+    }
+    // A handful of points is too few for the smoothed maximum to reach their own pace.
+    const maxSpeedMs = Math.max(sums.maxSpeedMs, movingSpeedMs);
+    // Only the timed part of a track can have a speed.
+    const avgSpeedMs = timedM / sums.movingTimeS;
+    if (avgSpeedMs <= maxSpeedMs) return { ...sums, maxSpeedMs, avgSpeedMs };
+    // A slow walk's steps hide their moving parts, but no ground was covered above the top speed.
+    const movingTimeS = Math.min(timedM / maxSpeedMs, sums.elapsedTimeS);
+    return { ...sums, movingTimeS, maxSpeedMs, avgSpeedMs: maxSpeedMs };
   }
 
   return { add, totals };

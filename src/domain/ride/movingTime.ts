@@ -1,7 +1,16 @@
+/** Above what a still receiver reports, and below the slowest that anybody pushes a bicycle. */
+export const REST_SPEED_MS = 0.4;
+
 export const MIN_MOVING_SPEED_MS = 0.8;
 
 /** Any slower and a bicycle is being wheeled or balanced, not ridden. */
 export const RIDING_SPEED_MS = 2.5;
+
+/** The pace of a rider who was not seen riding. */
+export const TOURING_SPEED_MS = 5;
+
+/** Further than the worst fixes drift apart. */
+const SURELY_RIDDEN_M = 100;
 
 /** A longer step could hide a stop, so the speed at its end does not speak for all of it. */
 export const GAP_S = 3;
@@ -30,7 +39,8 @@ export function effortOf(
       ? { movingS: stepS, coveredM: toSpeedMs * stepS }
       : NO_EFFORT;
   }
-  const likelySpeedMs = Math.max(fromSpeedMs, toSpeedMs);
+  const hasLeftUnseen = fromSpeedMs < MIN_MOVING_SPEED_MS && stepM > SURELY_RIDDEN_M;
+  const likelySpeedMs = Math.max(fromSpeedMs, toSpeedMs, hasLeftUnseen ? TOURING_SPEED_MS : 0);
   if (stepM / stepS >= Math.max(likelySpeedMs / 2, MIN_MOVING_SPEED_MS)) {
     return { movingS: stepS, coveredM: stepM };
   }

@@ -2,6 +2,7 @@ import { shownArrow, trendOf } from './arrows';
 import { gradientPct } from './elevation';
 import { atTime, elapsedMs, type Ride } from './rideState';
 import { FRESH_MS, shownElevation, shownSpeedMs } from './rider';
+import { LONG_SILENCE_MS } from './silence';
 import { totalsOf } from './tally';
 import type { GpsState, LiveFigures, Measure, RideRules, Trend } from './types';
 
@@ -10,9 +11,6 @@ const RIDING_ON_M = 100;
 
 /** A receiver under open sky has locked on by now. */
 const UNUSABLE_AFTER_MS = 20_000;
-
-/** Positions from masts and Wi-Fi come far apart, but not this far. */
-const STILL_COMING_MS = 60_000;
 
 /** What the rider sees at `nowMs`. */
 export function readRide(latest: Ride, rules: RideRules, nowMs: number): LiveFigures {
@@ -54,6 +52,6 @@ function gpsState({ heard }: Ride, isFresh: boolean, nowMs: number): GpsState {
 }
 
 function isSignalUnusable({ heard, failingSinceMs }: Ride, nowMs: number): boolean {
-  if (!heard || failingSinceMs === null || nowMs - heard.epochMs > STILL_COMING_MS) return false;
+  if (!heard || failingSinceMs === null || nowMs - heard.epochMs > LONG_SILENCE_MS) return false;
   return heard.epochMs - failingSinceMs >= UNUSABLE_AFTER_MS;
 }

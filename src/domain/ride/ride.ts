@@ -4,6 +4,7 @@ export {
   clockTimeOf,
   closeSpell,
   createRide,
+  discardRide,
   interruptRide,
   pauseRide,
   restoreRide,

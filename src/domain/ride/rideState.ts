@@ -96,6 +96,10 @@ export function stopRide(ride: Ride, epochMs: number): Ride {
   return { ...closeSpell(pauseRide(ride, epochMs)), phase: 'idle' };
 }
 
+export function discardRide(ride: Ride, epochMs: number): Ride {
+  return { ...stopRide(ride, epochMs), ...NOTHING_RIDDEN };
+}
+
 /** The app died. Pauses a restored ride as of its checkpoint, which leaves the dead time out. */
 export function interruptRide(ride: Ride): Ride {
   return pauseRide(ride, ride.clockMs);

@@ -1,10 +1,11 @@
 import { bearingDeg, distanceM, type LatLon } from '../geo';
 import { filterElevation, type Elevation } from './elevation';
-import { effortOf, MIN_MOVING_SPEED_MS, NO_EFFORT, type Effort } from './movingTime';
+import { hasLostLock, isGuess, reportsRest } from './gates';
+import { effortOf, MIN_MOVING_SPEED_MS, NO_EFFORT, REST_SPEED_MS, type Effort } from './movingTime';
 import { smoothPosition } from './position';
 import { filterSpeed, type SpeedFilter } from './speed';
 import { derivedSpeedMs, reportedSpeedMs, secondsBetween } from './speedReading';
-import { creditOf, REST_SPEED_MS, standAt, watchForStart, type Standstill } from './standstill';
+import { creditOf, standAt, watchForStart, type Standstill } from './standstill';
 import type { Fix } from './types';
 
 /** An older reading backs no figure. The screen looks twice a second, so dashes come within 5 s. */
@@ -29,8 +30,12 @@ export interface Rider {
   speed: SpeedFilter | null;
   /** The fix at which speed was last read. */
   speedFix: Fix;
+  /** The rider left while the receiver reported rest, and it has reported nothing else since. */
+  isSpeedStuck: boolean;
   elevation: Elevation | null;
+  /** When altitude was last read, and the distance ridden since. */
   elevationEpochMs: number;
+  sinceElevationM: number;
 }
 
 /** What happened between two fixes. */
@@ -58,8 +63,10 @@ export function placeRider(earlier: Rider | null, fix: Fix): Rider {
         ? null
         : filterSpeed(earlier?.speed ?? null, speedReadingMs, stepS, fix.accuracyM),
     speedFix: fix,
+    isSpeedStuck: false,
     elevation: fix.altM === null ? null : filterElevation(null, fix.altM, 0, 0),
     elevationEpochMs: fix.epochMs,
+    sinceElevationM: 0,
   };
 }
 
@@ -75,10 +82,7 @@ export function moveRider(before: Rider, fix: Fix): Move {
   const speed = nextSpeed(before, fix);
   const { position, standstill, effort } = nextPlace(before, fix, speed);
   const stepM = standstill ? 0 : distanceM(before.position, position);
-  const elevation =
-    fix.altM === null
-      ? before.elevation
-      : filterElevation(before.elevation, fix.altM, stepM, stepS);
+  const { riseM, ...height } = nextHeight(before, fix, stepM, standstill);
   const rider: Rider = {
     fix,
     sinceMs: before.sinceMs,
@@ -92,15 +96,14 @@ export function moveRider(before: Rider, fix: Fix): Move {
       fix.epochMs - before.sinceMs < UNSURE_MS,
     speed,
     speedFix: speed === before.speed ? before.speedFix : fix,
-    elevation,
-    elevationEpochMs: fix.altM === null ? before.elevationEpochMs : fix.epochMs,
+    isSpeedStuck: reportsRest(fix) && (before.isSpeedStuck || (!standstill && !isRolling(speed))),
+    ...height,
   };
-  const riseM =
-    stepM > 0 && elevation && before.elevation ? elevation.altM - before.elevation.altM : 0;
   return { rider, stepM, stepS, riseM, effort };
 }
 
 export function shownSpeedMs({ fix, speed, standstill, isUnsure }: Rider): number | null {
+  if (standstill?.isUnplaced) return null;
   if (!speed) return fix.speedMs === 0 ? 0 : null;
   if (isUnsure && reportedSpeedMs(fix) === null) return null;
   const isAtRest = standstill && !standstill.isPullingAway && !isUnsure;
@@ -111,11 +114,13 @@ export function shownElevation({ fix, elevation, elevationEpochMs }: Rider): Ele
   return fix.epochMs - elevationEpochMs < FRESH_MS ? elevation : null;
 }
 
-function nextSpeed({ speed, speedFix, standstill, headingDeg }: Rider, fix: Fix): SpeedFilter {
+function nextSpeed(before: Rider, fix: Fix): SpeedFilter {
+  const { speed, speedFix, isSpeedStuck, standstill, headingDeg } = before;
   const stepS = secondsBetween(speedFix, fix);
   if (speed && stepS < SHORTEST_READING_S) return speed;
   const speedReadingMs =
-    reportedSpeedMs(fix) ?? derivedSpeedMs(speedFix, fix, standstill ? null : headingDeg);
+    (isSpeedStuck && reportsRest(fix) ? null : reportedSpeedMs(fix)) ??
+    derivedSpeedMs(speedFix, fix, standstill ? null : headingDeg);
   return filterSpeed(speed, speedReadingMs, stepS, fix.accuracyM);
 }
 
@@ -125,28 +130,48 @@ function nextPlace(
   speed: SpeedFilter,
 ): Pick<Rider, 'position' | 'standstill'> & { effort: Effort } {
   const stepS = secondsBetween(before.fix, fix);
-  const isRolling = speed.speedReadingMs >= REST_SPEED_MS;
   const effort = effortOf(
     distanceM(before.fix, fix),
     stepS,
     before.speed?.speedMs ?? 0,
-    isRolling ? speed.speedMs : 0,
+    isRolling(speed) ? speed.speedMs : 0,
   );
-  if (!before.standstill && isRolling) {
-    const position = smoothPosition(before.position, fix, stepS, speed.doubted !== null);
+  // The first fix out of a tunnel may be far off, so a guess there is confirmed as a start is.
+  const needsProof = before.standstill || (hasLostLock(before.fix, fix) && isGuess(fix));
+  if (!needsProof && isRolling(speed)) {
+    const position = smoothPosition(before.position, fix, stepS, speed);
     return { position, standstill: null, effort };
   }
-  const step = { from: before.fix, to: fix, isRolling, effort };
-  const standstill = watchForStart(before.standstill ?? standAt(before.fix), step);
-  if (standstill.verdict !== 'left') {
-    return { position: before.position, standstill, effort: NO_EFFORT };
-  }
+  const step = { from: before.fix, to: fix, isRolling: isRolling(speed), effort };
+  const { standstill, hasLeft } = watchForStart(before.standstill ?? standAt(before.fix), step);
+  if (!hasLeft) return { position: before.position, standstill, effort: NO_EFFORT };
   const position = { lat: fix.lat, lon: fix.lon };
   return {
     position,
     standstill: null,
     effort: creditOf(standstill, distanceM(before.position, fix)),
   };
+}
+
+function nextHeight(
+  before: Rider,
+  { altM, epochMs }: Fix,
+  stepM: number,
+  standstill: Standstill | null,
+): Pick<Rider, 'elevation' | 'elevationEpochMs' | 'sinceElevationM'> & { riseM: number } {
+  const { elevationEpochMs } = before;
+  const sinceElevationM = before.sinceElevationM + stepM;
+  if (altM === null || standstill?.isUnplaced) {
+    return { elevation: before.elevation, elevationEpochMs, sinceElevationM, riseM: 0 };
+  }
+  // A rider who seems to have left may be climbing, which must not pass for the altitude settling.
+  const spanS = standstill?.outsideFrom ? 0 : (epochMs - elevationEpochMs) / 1000;
+  const elevation = filterElevation(before.elevation, altM, sinceElevationM, spanS);
+  return { elevation, elevationEpochMs: epochMs, sinceElevationM: 0, riseM: elevation.climbedM };
+}
+
+function isRolling({ speedReadingMs }: SpeedFilter): boolean {
+  return speedReadingMs >= REST_SPEED_MS;
 }
 
 function courseOf({ courseDeg, speedMs }: Fix): number | null {

@@ -5,7 +5,7 @@ import { observeNoise, smoothingGain, USUAL_NOISE, type Noise } from './smoothin
 /** A sprinter's standing start. */
 const HARDEST_ACCELERATION_MS2 = 3;
 
-/** A less accurate fix is allowed proportionally less acceleration. */
+/** A less accurate fix is allowed less acceleration, but always enough to pull away. */
 const TRUSTED_ACCURACY_M = 8;
 
 /** Two readings this close bear each other out. */
@@ -80,7 +80,7 @@ function isBelievable(
   accuracyM: number,
 ): boolean {
   const { speedMs, doubted } = filter;
-  const trust = Math.min(1, TRUSTED_ACCURACY_M / accuracyM);
+  const trust = Math.min(1, TRUSTED_ACCURACY_M / Math.min(accuracyM, GOOD_ACCURACY_M));
   const speedReachMs = HARDEST_ACCELERATION_MS2 * trust * Math.max(spanS, 1);
   if (Math.abs(speedReadingMs - speedMs) <= speedReachMs) return true;
   if (!doubted) return false;

@@ -1,13 +1,10 @@
 import { distanceM } from '../geo';
-import { GOOD_ACCURACY_M } from './gates';
+import { GOOD_ACCURACY_M, hasLostLock, isGuess, reportsRest } from './gates';
 import { NO_EFFORT, type Effort } from './movingTime';
 import type { Fix } from './types';
 
 /** A receiver at rest reports up to this much. */
 const SPEED_NOISE_MS = 0.3;
-
-/** Above that noise, and below 0.5 m/s, the slowest that anybody pushes a bicycle. */
-export const REST_SPEED_MS = 0.4;
 
 /** How far a still receiver wanders within seconds, however good it claims to be. */
 const WOBBLE_M = 10;
@@ -27,8 +24,10 @@ export interface Standstill {
   isPullingAway: boolean;
   /** Apparent riding, held back until a start is confirmed. */
   owed: Effort;
-  /** `outside` its error circle is not yet `left`: one fix out there may be a stray. */
-  verdict: 'inside' | 'outside' | 'left';
+  /** The first of a run of fixes outside the error circle. One fix out there may be a stray. */
+  outsideFrom: Fix | null;
+  /** That run followed a silence, so the rider is not known to be still. */
+  isUnplaced: boolean;
 }
 
 interface Step {
@@ -39,22 +38,40 @@ interface Step {
 }
 
 export function standAt(anchor: Fix): Standstill {
-  return { anchor, rollingFrom: null, isPullingAway: false, owed: NO_EFFORT, verdict: 'inside' };
+  return {
+    anchor,
+    rollingFrom: null,
+    isPullingAway: false,
+    owed: NO_EFFORT,
+    outsideFrom: null,
+    isUnplaced: false,
+  };
 }
 
-export function watchForStart(standstill: Standstill, step: Step): Standstill {
-  const { anchor, owed } = standstill;
+/** The standstill after one more fix, and whether that fix confirms a start. */
+export function watchForStart(
+  before: Standstill,
+  step: Step,
+): { standstill: Standstill; hasLeft: boolean } {
+  const { anchor, outsideFrom } = before;
   const { from, to, isRolling, effort } = step;
+  // A receiver that reports a speed as soon as there is one meant its zeros, so the rest was drift.
+  const wasDrift = !outsideFrom && !from.speedMs && !reportsRest(to);
+  const owed = wasDrift ? NO_EFFORT : before.owed;
   const hasSpedUp =
-    standstill.isPullingAway || (to.speedMs ?? 0) - (from.speedMs ?? 0) > SPEED_NOISE_MS;
-  const rollingFrom = isRolling ? (standstill.rollingFrom ?? from) : null;
-  return {
+    before.isPullingAway || (to.speedMs ?? 0) - (from.speedMs ?? 0) > SPEED_NOISE_MS;
+  const rollingFrom = isRolling ? (before.rollingFrom ?? from) : null;
+  const verdict = verdictOn(before, rollingFrom, step);
+  const isOutside = verdict === 'outside';
+  const standstill: Standstill = {
     anchor,
     rollingFrom,
     isPullingAway: hasSpedUp && isVouchedFor(step),
     owed: { movingS: owed.movingS + effort.movingS, coveredM: owed.coveredM + effort.coveredM },
-    verdict: verdictOn(standstill, rollingFrom, step),
+    outsideFrom: isOutside ? (outsideFrom ?? to) : null,
+    isUnplaced: isOutside && (before.isUnplaced || hasLostLock(from, to)),
   };
+  return { standstill, hasLeft: verdict === 'left' };
 }
 
 /** The owed riding that the rider's real progress bears out. The rest was drift. */
@@ -65,10 +82,10 @@ export function creditOf({ owed }: Standstill, progressM: number): Effort {
 }
 
 function verdictOn(
-  { anchor, verdict }: Standstill,
+  { anchor, outsideFrom }: Standstill,
   rollingFrom: Fix | null,
   step: Step,
-): Standstill['verdict'] {
+): 'inside' | 'outside' | 'left' {
   const { to } = step;
   const origin = rollingFrom ?? to;
   const awayM = distanceM(anchor, to);
@@ -80,13 +97,15 @@ function verdictOn(
     rolledM > Math.max(WOBBLE_M, origin.accuracyM + to.accuracyM) ||
     awayM > DRIFT_M + anchor.accuracyM + to.accuracyM;
   if (!isOutside) return 'inside';
-  return verdict === 'outside' ? 'left' : 'outside';
+  if (!outsideFrom) return hasLostLock(step.from, to) && reportsMovement(to) ? 'left' : 'outside';
+  // Indoors a position hops between guesses and sits at each, while a rider keeps going.
+  return isGuess(to) && distanceM(outsideFrom, to) <= WOBBLE_M ? 'outside' : 'left';
 }
 
 function isVouchedFor({ from, to }: Step): boolean {
   return reportsMovement(from) && reportsMovement(to);
 }
 
-function reportsMovement({ speedMs, accuracyM }: Fix): boolean {
-  return speedMs !== null && speedMs >= REST_SPEED_MS && accuracyM <= GOOD_ACCURACY_M;
+function reportsMovement(fix: Fix): boolean {
+  return !reportsRest(fix) && fix.accuracyM <= GOOD_ACCURACY_M;
 }

@@ -24,11 +24,9 @@ import {
 } from './rider';
 import { extendHistory, NO_HISTORY } from './rollingAverage';
 import { stepSignals } from './signals';
+import { breaksLine, LONG_SILENCE_MS } from './silence';
 import { addLeg } from './tally';
 import type { Beep, CalorieBurn, Fix, RideRules } from './types';
-
-/** After this long, a fix that nothing was recorded from says little about the next one. */
-const FORGOTTEN_MS = 60_000;
 
 /** The segment that readings belong to before Start and while paused. */
 const UNRECORDED = -1;
@@ -62,7 +60,7 @@ export function stepRide(before: Ride, received: Fix, rules: RideRules, nowMs: n
 /** An accurate fix begins a line, carries one on, or is a jump. */
 function follow(ride: Ride, fix: Fix, rules: RideRules, nowMs: number): RideStep {
   const { rider } = ride;
-  if (rider && !isForgotten(ride, rider, fix)) {
+  if (rider && !breaksLine(ride, rider, fix)) {
     if (!isJump(rider.fix, fix)) {
       return show(carryOn(ride, moveRider(rider, fix), rules), rules, nowMs);
     }
@@ -92,17 +90,12 @@ function cleanFix({ lat, lon, epochMs, accuracyM, altM, speedMs, courseDeg }: Fi
 function hear(ride: Ride, fix: Fix, nowMs: number): Ride {
   const epochMs = clockTimeOf(ride, fix, nowMs);
   if (nowMs - epochMs >= FRESH_MS) return ride;
+  const wasSilent = !ride.heard || epochMs - ride.heard.epochMs > LONG_SILENCE_MS;
   return {
     ...ride,
     heard: { epochMs, isGood: isAccurate(fix) && fix.accuracyM <= GOOD_ACCURACY_M },
-    failingSinceMs: ride.failingSinceMs ?? epochMs,
+    failingSinceMs: wasSilent ? epochMs : (ride.failingSinceMs ?? epochMs),
   };
-}
-
-/** A silence in mid-ride is a tunnel. After a ride's very first fix, that fix was a cached one. */
-function isForgotten(ride: Ride, rider: Rider, fix: Fix): boolean {
-  const isFirstFix = ride.segment === 0 && rider.sinceMs === rider.fix.epochMs;
-  return fix.epochMs - rider.fix.epochMs > FORGOTTEN_MS && (!ride.isJoined || isFirstFix);
 }
 
 function isRecorded({ phase, sinceMs, endedSpell, skew }: Ride, { fix }: Rider): boolean {

@@ -58,7 +58,7 @@ export interface LiveFigures {
   speed: Trend;
   elevation: Trend;
   gradientPct: number | null;
-  /** They outlast Stop, until the next Start. */
+  /** Those of a saved ride outlast Stop, until the next Start. */
   totals: Totals;
   /** The rider has clearly ridden on since Pause. */
   isRidingWhilePaused: boolean;

@@ -5,6 +5,7 @@ import {
   clockTimeOf,
   closeSpell,
   createRide,
+  discardRide,
   pauseRide,
   readRide,
   resumeRide,
@@ -138,7 +139,8 @@ export function createRecorder(needs: Needs): Recorder {
       await enter(ride);
       return { kind: 'not-saved' };
     }
-    await enter(stopRide(ride, clock.now()), {
+    const end = isKept ? stopRide : discardRide;
+    await enter(end(ride, clock.now()), {
       startedAt: null,
       isRecovered: false,
       isWriteFailing: false,

@@ -253,6 +253,30 @@ describe('elevation', () => {
     expect(beeps).toEqual([]);
   });
 
+  test.each<[string, (second: number) => number]>([
+    ['passes', (second) => (second > 50 && second < 56 ? 60 : 100)],
+    ['lasts', (second) => (second > 50 ? 100 : 60)],
+    ['corrects the first readings', (second) => (second < 5 ? 0 : 100)],
+  ])('counts no climb for a leap that %s', (_, altAt) => {
+    const { totals, last } = over(120, altAt);
+    expect(totals).toMatchObject({ elevGainM: 0, elevLossM: 0 });
+    expect(last.elevation.value).toBe(100);
+  });
+
+  test('counts no climb for a leap at a red light', () => {
+    const fixes = road([
+      [60, 18],
+      [60, 0],
+      [60, 18],
+    ]).map((fix, second) => ({ ...fix, altM: second < 90 ? 100 : 140 }));
+    expect(play(fixes).last).toMatchObject({ elevation: { value: 140 }, totals: { elevGainM: 0 } });
+  });
+
+  test('counts a hill that was climbed while altitude was missing', () => {
+    const { totals } = over(300, (second) => (second > 50 && second < 250 ? null : second / 4));
+    expectNear(totals.elevGainM, 75, 2);
+  });
+
   test('is frozen at a red light', () => {
     const fixes = road([
       [60, 18],

@@ -107,6 +107,27 @@ test.each<[string, (epochMs: number, second: number) => number | null]>([
   expectNear(totals.maxSpeedMs, 5, 0.1);
 });
 
+test('a planned route whose times are 1 ms apart is untimed', () => {
+  const route = HILL.map(inSegment(0));
+  expect(sum(route.map((point, index) => ({ ...point, epochMs: index })))).toEqual(
+    sum(route.map((point) => ({ ...point, epochMs: null }))),
+  );
+});
+
+test('the average is distance over moving time and never above the maximum, however slow or sparse', () => {
+  const kmh = fc.constantFrom(0, 1, 2.5, 4, 20);
+  const stretch = fc.tuple(fc.integer({ min: 10, max: 300 }), kmh);
+  const stretches = fc.array(stretch, { minLength: 1, maxLength: 5 });
+  const holds = fc.property(stretches, fc.constantFrom(1, 10, 60), (legs, everyS) => {
+    const totals = sum(road(legs, [everyS]).map(inSegment(0)));
+    fc.pre(totals.movingTimeS > 0);
+    expect(totals.avgSpeedMs).toBeCloseTo(totals.distanceM / totals.movingTimeS);
+    expect(totals.avgSpeedMs).toBeLessThanOrEqual(totals.maxSpeedMs);
+    expect(totals.movingTimeS).toBeLessThanOrEqual(totals.elapsedTimeS + 1e-6);
+  });
+  fc.assert(holds, { seed: 3, numRuns: 200 });
+});
+
 test('any points at all give finite, non-negative totals', () => {
   const within = (max: number) => fc.double({ min: -max, max, noNaN: true });
   const point = fc.record({

@@ -147,6 +147,11 @@ test.each([1, 10])('the signal is unusable after 20 s of failing fixes %i s apar
   expect(readRide(ride, RULES, at(90)).isSignalUnusable).toBe(false);
 });
 
+test('a poor fix at each end of a tunnel is not an unusable signal', () => {
+  const fixes = [0, 120].map((second) => ({ ...STEADY[second]!, accuracyM: 80 }));
+  expect(play(fixes).last.isSignalUnusable).toBe(false);
+});
+
 test('a cached fix from an hour ago leaves the receiver searching', () => {
   const { last } = play([later(-3600)(STEADY[0]!)], { clock: () => at(0) });
   expect(last).toMatchObject({

@@ -348,3 +348,10 @@ test('a late batch during a save leaves the saved ride and the tiles in agreemen
   expectConsistent(saved);
   expect(saved.track).toMatchObject(recorder.live.getState().totals);
 });
+
+test('a discarded ride leaves no time on the tiles', async () => {
+  const { recorder } = await startRide();
+  jest.setSystemTime(START + 30_000);
+  expect(await recorder.stop()).toEqual({ kind: 'discarded' });
+  expect(recorder.live.getState().totals.elapsedTimeS).toBe(0);
+});
