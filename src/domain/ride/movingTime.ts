@@ -39,11 +39,16 @@ export function effortOf(
       ? { movingS: stepS, coveredM: toSpeedMs * stepS }
       : NO_EFFORT;
   }
-  const hasLeftUnseen = fromSpeedMs < MIN_MOVING_SPEED_MS && stepM > SURELY_RIDDEN_M;
-  const likelySpeedMs = Math.max(fromSpeedMs, toSpeedMs, hasLeftUnseen ? TOURING_SPEED_MS : 0);
+  const likelySpeedMs = speedInGapMs(stepM, fromSpeedMs, toSpeedMs);
   if (stepM / stepS >= Math.max(likelySpeedMs / 2, MIN_MOVING_SPEED_MS)) {
     return { movingS: stepS, coveredM: stepM };
   }
   if (likelySpeedMs < MIN_MOVING_SPEED_MS) return NO_EFFORT;
   return { movingS: stepM / Math.max(likelySpeedMs, RIDING_SPEED_MS), coveredM: stepM };
+}
+
+function speedInGapMs(gapM: number, fromSpeedMs: number, toSpeedMs: number): number {
+  if (Math.min(fromSpeedMs, toSpeedMs) >= RIDING_SPEED_MS) return (fromSpeedMs + toSpeedMs) / 2;
+  const hasLeftUnseen = fromSpeedMs < MIN_MOVING_SPEED_MS && gapM > SURELY_RIDDEN_M;
+  return Math.max(fromSpeedMs, toSpeedMs, hasLeftUnseen ? TOURING_SPEED_MS : 0);
 }

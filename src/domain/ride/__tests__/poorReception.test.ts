@@ -114,6 +114,14 @@ test('a train with no signal is left out', () => {
   expect(splitBySegment(points)).toHaveLength(2);
 });
 
+test('a tunnel entered fast and ridden slowly counts in full', () => {
+  const fixes = road([
+    [60, 45],
+    [180, 18],
+  ]).filter(outside(60, 180));
+  expect(play(fixes).totals.movingTimeS).toBe(240);
+});
+
 test('a tunnel on a fast descent counts', () => {
   const fixes = road([
     [60, 45],
