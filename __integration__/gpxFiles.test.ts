@@ -2,6 +2,7 @@ import { gpxText } from '../dev/rig/gpxText';
 import { pickedFileOf } from '../dev/rig/memoryFiles';
 import { createTestPhone, type TestPhone } from '../dev/rig/testPhone';
 import { createTestRider } from '../dev/rig/testRider';
+import { explain } from '../src/lib/failures';
 import { createCore } from '../src/services/core';
 import { selectWaypoints } from '../src/services/db/trackWaypoints';
 import { createTrackService } from '../src/services/tracks/trackService';
@@ -40,8 +41,10 @@ async function launch(given?: TestPhone) {
   }
   async function pick(text: string) {
     phone.files.offer('route.gpx', text);
-    await tracks.pickAndImport();
-    return core.notices.store.getState().notice?.title;
+    return tracks.pickAndImport().then(
+      () => core.notices.store.getState().notice?.title,
+      (error) => explain(error, 'not-saved').title,
+    );
   }
   async function leftovers() {
     const [counts] = await phone.sql.all<object>(

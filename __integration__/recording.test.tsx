@@ -203,6 +203,32 @@ test('a ride that cannot be saved stays open, and saves whole later', async () =
   ]);
 });
 
+test('"Keep riding" undoes the pause of a failed save, but not the rider’s own', async () => {
+  const { phone, ride } = await openApp();
+  await tap('Start');
+  await ride({ seconds: 10, kmh: 18 });
+  phone.isDiskFull = true;
+  for (const name of ['Stop', 'Save ride', 'Keep riding']) await tap(name);
+  expect(screen.getByText('Recording')).toBeVisible();
+  for (const name of ['Pause', 'Stop', 'Keep riding']) await tap(name);
+  expect(screen.getByText('Paused')).toBeVisible();
+});
+
+test('the map says when the signal is lost or the ride is paused, and dashes the target', async () => {
+  const { ride, rider, services } = await openApp();
+  await act(() => services.pois.add({ ...rider.at, name: 'Home', origin: 'here', isTarget: true }));
+  await tap('Start');
+  await showPane('Map');
+  await ride({ seconds: 10, kmh: 18 });
+  expect(figure(/^Target Home, \d+ metres/)).toBeVisible();
+  await wait(5000);
+  expect(figure('Target Home, Waiting for GPS')).toBeVisible();
+  await tap('No GPS signal');
+  await tap('Pause');
+  await showPane('Map');
+  expect(screen.getByText('Ride paused')).toBeVisible();
+});
+
 test('riding on while paused brings a reminder on every pane', async () => {
   const { ride } = await openApp();
   await tap('Start');
@@ -211,7 +237,7 @@ test('riding on while paused brings a reminder on every pane', async () => {
   await showPane('Tracks');
   await ride({ seconds: 90, kmh: 18 });
   await tap('You are riding while paused');
-  await tap('Resume recording');
+  await tap('Resume');
   expect(screen.getByText('Recording')).toBeVisible();
   expect(screen.queryByText('You are riding while paused')).toBeNull();
 });

@@ -40,6 +40,14 @@ test('Computer and the map show the distance left, with no alert between far-apa
   expect(phone.vibrations).toBe(0);
 });
 
+test('the off-route notice reaches a rider who is looking at Trends', async () => {
+  const { ride, sidestep } = await openOnRoute();
+  await showPane('Trends');
+  sidestep(60);
+  await ride({ seconds: 15, kmh: 18 });
+  expect(screen.getByText(/^Off route by/)).toBeVisible();
+});
+
 test('60 m off the line for 10 s gives one alert, which clears on return', async () => {
   const { phone, ride, sidestep } = await openOnRoute();
   sidestep(60);

@@ -49,16 +49,18 @@ test('a killed ride is offered again and carries on', async ({ page }) => {
   await expect.poll(() => figure(page, 'Distance')).toBeGreaterThan(resumedKm);
 });
 
-test('a sideways swipe changes pane', async ({ page }) => {
-  async function swipe(fromX: number, toX: number) {
-    await page.mouse.move(fromX, 30);
+test('a sideways swipe changes pane, and presses nothing that it began on', async ({ page }) => {
+  async function swipe(fromX: number, toX: number, y = 30) {
+    await page.mouse.move(fromX, y);
     await page.mouse.down();
-    await page.mouse.move(toX, 34, { steps: 8 });
+    await page.mouse.move(toX, y + 4, { steps: 8 });
     await page.mouse.up();
   }
   await openApp(page);
-  await swipe(200, 40);
+  await swipe(355, 285, 720);
   await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Map');
+  await showPane(page, 'Computer');
+  await expect(page.getByText('Ready')).toBeVisible();
   await showPane(page, 'Calories');
   await swipe(140, 300);
   await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Trends');

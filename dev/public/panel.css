@@ -132,14 +132,6 @@
     margin-top: 6px;
     color: var(--falling);
   }
-
-  kbd {
-    padding: 3px 9px;
-    border-radius: 12px;
-    background: var(--field);
-    font: inherit;
-    user-select: all;
-  }
 }
 
 .rider {

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CrashGuard } from '../components/CrashGuard';
 import { MapSurfaceContext, type MapSurface } from '../components/map/surface';
 import { MotionProvider } from '../components/ui/motion';
-import { NoticeToast } from '../features/notices/NoticeToast';
+import { NoticeLayer } from '../features/notices/NoticeLayer';
 import { ServicesContext } from '../hooks/useServices';
 import { RootStack } from '../navigation/RootStack';
 import type { Services } from '../services/services';
@@ -28,8 +28,9 @@ export function App(props: Props): ReactNode {
             <MotionProvider>
               <LaunchGate>
                 <CrashGuard>
-                  <RootStack />
-                  <NoticeToast />
+                  <NoticeLayer>
+                    <RootStack />
+                  </NoticeLayer>
                 </CrashGuard>
               </LaunchGate>
             </MotionProvider>

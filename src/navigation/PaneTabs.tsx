@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type PropsWithChildren, type ReactNode } from 'react';
 import { PaneStepContext, SwipeArea } from '../components/ui/SwipeArea';
-import { WarningStrip } from '../features/ride/WarningStrip';
 import { PaneBar } from './PaneBar';
 import { PANES } from './panes';
 import type { PaneName, PaneRoutes } from './routes';
@@ -17,14 +16,7 @@ export function PaneTabs(): ReactNode {
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => <Pane name={route.name}>{children}</Pane>}
-      tabBar={(props) => (
-        <>
-          {props.state.index > 0 && (
-            <WarningStrip onPress={() => props.navigation.navigate('Computer')} />
-          )}
-          <PaneBar {...props} />
-        </>
-      )}
+      tabBar={(props) => <PaneBar {...props} />}
     >
       {PANES.map(({ name, Screen }) => (
         <Tabs.Screen key={name} name={name} component={Screen} />

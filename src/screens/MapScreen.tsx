@@ -6,7 +6,7 @@ import { FigureStrip } from '../features/map/FigureStrip';
 import { LiveMap } from '../features/map/LiveMap';
 import { MapLayout } from '../features/map/MapLayout';
 import { MapMenu } from '../features/map/MapMenu';
-import { NoPositionChip } from '../features/map/NoPositionChip';
+import { MapStatusChip } from '../features/map/MapStatusChip';
 import { TargetChip } from '../features/map/TargetChip';
 import { PoiSheet } from '../features/pois/PoiSheet';
 import type { PoiStep } from '../features/pois/poiStep';
@@ -45,7 +45,7 @@ export function MapScreen(): ReactNode {
         targetChip={<TargetChip onPress={openPoi} />}
         lowerChips={
           <>
-            <NoPositionChip />
+            <MapStatusChip />
             <RouteChip />
           </>
         }

@@ -1,18 +1,14 @@
 import type { ReactNode } from 'react';
-import { Page, TitleBar } from '../components/ui/Page';
-import { OptionsButton } from '../features/options/OptionsButton';
-import { ImportButton } from '../features/tracks/ImportButton';
+import { Page } from '../components/ui/Page';
 import { ImportProgressCard } from '../features/tracks/ImportProgressCard';
 import { RouteOfferCard } from '../features/tracks/RouteOfferCard';
 import { TrackList } from '../features/tracks/TrackList';
+import { TracksHeader } from '../features/tracks/TracksHeader';
 
 export function TracksScreen(): ReactNode {
   return (
     <Page>
-      <TitleBar title="Tracks">
-        <ImportButton />
-        <OptionsButton />
-      </TitleBar>
+      <TracksHeader />
       <ImportProgressCard />
       <RouteOfferCard />
       <TrackList />

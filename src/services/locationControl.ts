@@ -8,6 +8,8 @@ import type { LiveState } from './recorder/types';
 export interface LocationStatus {
   /** Null until the system has answered. */
   access: LocationAccess | null;
+  /** The system's prompt may be showing. */
+  isAsking: boolean;
   /** Access is granted, yet the system would not start. */
   isRefused: boolean;
 }
@@ -29,7 +31,11 @@ interface Needs {
 
 export function createLocationControl({ location, device, notices, live }: Needs): LocationControl {
   const enqueue = createQueue();
-  const store = createStore<LocationStatus>(() => ({ access: null, isRefused: false }));
+  const store = createStore<LocationStatus>(() => ({
+    access: null,
+    isAsking: false,
+    isRefused: false,
+  }));
   // Null when unknown: a registration outlives the process, and lapses when access does.
   let runningMode: LocationMode | null = null;
   // While the rider was away, they may have switched location off and on, which can end it silently.
@@ -71,7 +77,11 @@ export function createLocationControl({ location, device, notices, live }: Needs
   return {
     store,
     reconcile: () => settle(() => location.checkAccess()),
-    request: () => settle(() => location.requestAccess()),
+    async request() {
+      store.setState({ isAsking: true });
+      await settle(() => location.requestAccess());
+      store.setState({ isAsking: false });
+    },
     openSettings: () =>
       location
         .openSettings(store.getState().access ?? 'denied')

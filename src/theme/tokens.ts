@@ -3,6 +3,8 @@ const DAY_COLORS = {
   card: '#FFFFFF',
   field: '#EDF1F7',
   hairline: '#DCE3EF',
+  /** Around round controls, which at night must stand out from a dark map. */
+  rim: '#DCE3EF',
   outline: '#8592A8',
   scrim: 'rgba(14, 21, 36, 0.5)',
   text: '#172033',
@@ -38,6 +40,7 @@ const NIGHT_COLORS: Record<ColorName, string> = {
   card: '#172033',
   field: '#232F47',
   hairline: '#2E3B57',
+  rim: '#4B5B80',
   outline: '#66769A',
   scrim: 'rgba(0, 0, 0, 0.6)',
   text: '#FFFFFF',

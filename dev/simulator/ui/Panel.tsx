@@ -66,11 +66,7 @@ export function Panel({ simulator, onClose }: Props): ReactElement {
       </div>
       <fieldset>
         <legend>Searches to try on the map</legend>
-        <div className="row">
-          {SEARCHES.map((search) => (
-            <kbd key={search}>{search}</kbd>
-          ))}
-        </div>
+        <p>{SEARCHES.map((search) => `“${search}”`).join(', ')}</p>
       </fieldset>
       <div className="row spread">
         <button onClick={killApp}>Kill the app</button>

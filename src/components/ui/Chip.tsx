@@ -23,7 +23,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.lg,
     borderRadius: theme.radius.hero,
     borderWidth: 1,
-    borderColor: theme.colors.hairline,
+    borderColor: theme.colors.rim,
     backgroundColor: theme.colors[fill],
   }),
 }));

@@ -34,6 +34,6 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: 'center',
     borderRadius: theme.radius.round,
   },
-  card: { backgroundColor: theme.colors.card, borderWidth: 1, borderColor: theme.colors.hairline },
+  card: { backgroundColor: theme.colors.card, borderWidth: 1, borderColor: theme.colors.rim },
   accent: { backgroundColor: theme.colors.accentFill },
 }));

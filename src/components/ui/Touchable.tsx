@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { TapGuardContext } from './tapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -15,12 +16,15 @@ export function Touchable({
   style,
   disabled,
   isResting,
+  onPress,
   ...rest
 }: TouchableProps): ReactNode {
+  const tapGuard = useContext(TapGuardContext);
   return (
     <Pressable
       role={role}
       disabled={disabled || isResting}
+      onPress={(event) => tapGuard?.isHeld() || onPress?.(event)}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />

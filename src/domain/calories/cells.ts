@@ -5,7 +5,7 @@ import { accept, refuse, type Parsed } from '../parsed';
 
 export type DecimalMark = '.' | ',';
 
-const EXAMPLE_HOUR = 'Write it as 2027-05-09T07:00:00Z.';
+const EXAMPLE_HOUR = 'Use the form 2027-05-09T07:00:00Z.';
 
 const YEAR_FIRST =
   /^(\d{4})[-/.]?(\d\d)[-/.]?(\d\d)[T\s]+(\d\d?)(:?\d\d(?::?\d\d(?:[.,]\d+)?)?)\s*(Z|UTC|GMT)?([+-](?:0\d|1[0-4])(?::?\d\d)?)?$/i;

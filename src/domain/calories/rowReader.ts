@@ -47,7 +47,10 @@ export function createRowReader(decimalMark: DecimalMark | null): (row: string[]
 function filledCellsOf(row: readonly string[]): string[] {
   const cells = row.map((cell) => cell.trim());
   while (cells.at(-1) === '') cells.pop();
-  return cells;
+  // A spreadsheet that expects tabs or semicolons holds each of our lines in one cell.
+  const [only = '', ...others] = cells;
+  const parts = only.split(',');
+  return others.length === 0 && parts.length === OUR_COLUMNS.width ? filledCellsOf(parts) : cells;
 }
 
 function columnsNamedIn(cells: readonly string[]): Columns | null {

@@ -48,7 +48,8 @@ const WRAPPING: Rewrite[] = [
   ],
   [new RegExp(`^${CAPTION}(?:: ?| \\()(?=.*(?:°|\\d[.,]\\d{3}))`), ''],
   [new RegExp(`^(.*(?:°|\\d[.,]\\d{3}).*?) ?\\(${CAPTION}\\)$`), '$1'],
-  // A datum, a height or a zoom level.
+  // A datum, an accuracy, a height or a zoom level.
+  [/[ ,;(]+(?:±|\+\/-|accuracy[ :=]) ?[\d.]+ ?(?:m|ft)\)?$/, ''],
   [/[ ,(]+wgs[ -]?84\)?$/, ''],
   [/[ ,;]+(?:alt(?:itude)?|ele(?:vation)?)[ :=]+[-\d.]+ ?(?:m|ft)?$/, ''],
   [/(?<=\.\d+|[nsew]), ?[\d.]+ ?(?:z|m|ft)$/, ''],

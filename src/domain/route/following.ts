@@ -1,3 +1,4 @@
+import { distanceM } from '../geo';
 import { FRESH_MS } from '../ride/rider';
 import type { RidePhase, RiderPosition } from '../ride/types';
 import type { RouteLine } from './routeLine';
@@ -11,6 +12,8 @@ export interface Following {
   where: Whereabouts;
   position: RiderPosition | null;
   strayedAtMs: number | null;
+  /** How far the rider has gone along the line, either way. */
+  coveredM: number;
 }
 
 export interface Moment {
@@ -44,9 +47,18 @@ const JOIN_M = 100;
 /** After the finish, the way home may well share the first streets of a loop. */
 const NEXT_LAP_M = 500;
 
+/** Whoever reaches a loop's end after less of it than this was riding to its start. */
+const LEAST_LAP_SHARE = 0.25;
+
 /** `riddenM` picks the lap or leg for a rider who is already under way. */
 export function startFollowing(riddenM = 0): Following {
-  return { stage: 'approaching', where: whereaboutsAt(riddenM), position: null, strayedAtMs: null };
+  return {
+    stage: 'approaching',
+    where: whereaboutsAt(riddenM),
+    position: null,
+    strayedAtMs: null,
+    coveredM: riddenM,
+  };
 }
 
 /** The ride is over, so leaving the route is no mistake. */
@@ -69,8 +81,18 @@ export function stepFollowing(line: RouteLine, before: Following, moment: Moment
   const stage = hasLeft
     ? stageAway(line, before.stage, where)
     : stageNear(line, before.stage, where, phase);
+  const stepM = where.followedM && Math.abs(where.followedM - before.where.followedM);
+  const coveredM = before.coveredM + stepM;
+  if (stage === 'finished' && coveredM < LEAST_LAP_SHARE * line.lengthM && isLoop(line)) {
+    return startFollowing();
+  }
   const followedM = stage === before.stage ? where.followedM : 0;
-  return { stage, where: { ...where, followedM }, position, strayedAtMs };
+  return { stage, where: { ...where, followedM }, position, strayedAtMs, coveredM };
+}
+
+function isLoop({ points }: RouteLine): boolean {
+  const [start, end] = [points[0], points.at(-1)];
+  return start !== undefined && end !== undefined && distanceM(start, end) <= JOIN_M;
 }
 
 function reachOf({ accuracyM }: RiderPosition): number {

@@ -8,7 +8,7 @@ import { explainTrend } from './trendReading';
 
 interface Props {
   measure: Measure;
-  size?: 'label' | 'caption';
+  size?: 'body' | 'label' | 'caption';
 }
 
 /** Why the arrow points as it does: "2.3 km/h faster than the last 60 s". */

@@ -17,8 +17,8 @@ export interface TrendExplanation {
 }
 
 const WORDS = {
-  speed: { label: 'Speed', up: 'faster', down: 'slower', link: 'than the', flat: 'Steady' },
-  elevation: { label: 'Elevation', up: 'above', down: 'below', link: 'the', flat: 'Level' },
+  speed: { label: 'Speed', up: 'faster', down: 'slower', link: 'than the' },
+  elevation: { label: 'Elevation', up: 'above', down: 'below', link: 'the' },
 };
 
 const SPOKEN_ARROW = { up: ', rising', down: ', falling', flat: ', steady', none: '' };
@@ -44,16 +44,14 @@ export function explainTrend(
   if (threshold === null) return uncoloured('Finding the trend');
 
   // Large text wraps, and must not leave the "s" of "60 s" on a line of its own.
-  const period = `last ${windowS}\u00a0s`;
-  const side = value > threshold ? 'up' : 'down';
+  const period = `${windowS}\u00a0s`;
   const difference = Math.abs(value - threshold);
+  if (difference <= ARROW_MARGINS[measure]) return uncoloured(`Near the ${period} average`);
+  const side = value > threshold ? 'up' : 'down';
   const lead = `${withUnit(quantityOf(measure, difference, units))} ${words[side]}`;
-  const rest = ` ${words.link} ${period}`;
-  if (arrow === side) return { lead, rest };
+  const rest = ` ${words.link} last ${period}`;
   // While it warms up or a change waits to be confirmed, the arrow lags behind the figures.
-  return uncoloured(
-    difference > ARROW_MARGINS[measure] ? lead + rest : `${words.flat} over the ${period}`,
-  );
+  return arrow === side ? { lead, rest } : uncoloured(lead + rest);
 }
 
 function uncoloured(sentence: string): TrendExplanation {

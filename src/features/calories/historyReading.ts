@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { isSameYear } from 'date-fns/isSameYear';
 import type { Stat } from '../../components/ui/StatGrid';
-import { summarise, type CalorieSummary } from '../../domain/calories/summary';
+import { summarise, type CalorieBar, type CalorieSummary } from '../../domain/calories/summary';
 import { energyOf, tallyOf, type Quantity } from '../../lib/format';
 import type { CalorieHistory } from '../../services/calories/calorieService';
 
@@ -29,7 +29,7 @@ export function historyReadingOf(history: CalorieHistory): HistoryReading {
   return {
     title: titleOf(history),
     total: energyOf(summary.totalKcal),
-    stats: span === 'hours' ? hourStats(summary) : dayStats(summary),
+    stats: span === 'hours' ? hourStats(summary, bars) : dayStats(summary),
     emptyAdvice: summary.activeCount === 0 ? advice : null,
     hasPrevious: bars.every(({ startEpochMs }) => startEpochMs > (firstEpochMs ?? Infinity)),
     hasNext: stepsBack > 0,
@@ -66,12 +66,11 @@ function dayStats({ totalKcal, bestKcal, activeCount, begunCount }: CalorieSumma
   ];
 }
 
-/** Averaged over the hours with riding: one that took in the night would say nothing. */
-function hourStats({ totalKcal, bestKcal, activeCount }: CalorieSummary): Stat[] {
+function hourStats({ bestKcal }: CalorieSummary, bars: readonly CalorieBar[]): Stat[] {
   return [
-    energyStat('Avg hour', totalKcal / Math.max(1, activeCount)),
+    energyStat('This hour', bars.at(-1)?.kcal ?? 0),
+    energyStat('Last hour', bars.at(-2)?.kcal ?? 0),
     energyStat('Best hour', bestKcal),
-    { label: 'Ride hours', ...tallyOf(activeCount) },
   ];
 }
 

@@ -33,7 +33,10 @@ export function SpeedCard({ width, layout }: { width: number; layout: TileLayout
           <TrendArrow shape={shape} size={arrowSize} />
         </View>
       </View>
-      <TrendCaption measure="speed" />
+      <TrendCaption
+        measure="speed"
+        size={layout.columns === 1 && !layout.isNarrow ? 'body' : 'label'}
+      />
     </Card>
   );
 }

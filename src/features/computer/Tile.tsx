@@ -18,6 +18,9 @@ import { describeClimb, TOTAL_TILES, type TileReading } from './tileReadings';
 const ARROW_GAP = 4;
 const LEAST_ARROW = 24;
 
+/** By the number of columns. Whoever needs large figures needs larger notes too. */
+const NOTE_SIZES = { 1: 'body', 2: 'caption' } as const;
+
 interface TotalTileProps {
   name: keyof typeof TOTAL_TILES;
   layout: TileLayout;
@@ -41,7 +44,7 @@ export function ElevationTile({ layout }: { layout: TileLayout }): ReactNode {
   const note = useLive((live) => describeClimb(live, units));
   return (
     <Tile {...useTrend('elevation')} note={note} layout={layout}>
-      <TrendCaption measure="elevation" size="caption" />
+      <TrendCaption measure="elevation" size={NOTE_SIZES[layout.columns]} />
     </Tile>
   );
 }
@@ -65,7 +68,7 @@ function Tile({ label, value, unit, spoken, note, shape, layout, children }: Til
         </View>
       </View>
       {children}
-      <ThemedText size="caption" color="quiet">
+      <ThemedText size={NOTE_SIZES[layout.columns]} color="quiet">
         {note}
       </ThemedText>
     </Card>

@@ -3,7 +3,6 @@ import type { LiveFigures } from '../../domain/ride/types';
 import type { Units } from '../../domain/settings';
 import type { Totals } from '../../domain/track';
 import {
-  DASH,
   durationOf,
   energyOf,
   formatNumber,
@@ -58,7 +57,7 @@ function kcalPerHour({ caloriesKcal, movingTimeS }: Totals): number {
 
 /** "−3% · 184 m climbed". */
 export function describeClimb({ totals, gradientPct }: LiveFigures, units: Units): string {
-  const sign = gradientPct !== null && gradientPct >= 0.5 ? '+' : '';
-  const gradient = gradientPct === null ? DASH : sign + formatNumber(gradientPct);
-  return `${gradient}% · ${withUnit(quantityOf('elevation', totals.elevGainM, units))} climbed`;
+  const climbed = `${withUnit(quantityOf('elevation', totals.elevGainM, units))} climbed`;
+  if (gradientPct === null) return climbed;
+  return `${gradientPct >= 0.5 ? '+' : ''}${formatNumber(gradientPct)}% · ${climbed}`;
 }

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useLayoutEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
@@ -6,11 +7,12 @@ import { THEMES } from '../../theme/tokens';
 import { useSchemeReading } from './useSchemeReading';
 
 /**
- * Keeps the theme, the root view and the status bar on the scheme that applies. Unistyles takes up
+ * Keeps the theme, the root view and the system bars on the scheme that applies. Unistyles takes up
  * a theme a moment after it is set, so the children wait for the first: a night start stays dark.
  */
 export function SchemeSwitch({ children }: PropsWithChildren): ReactNode {
   const { scheme } = useSchemeReading();
+  const barInk = scheme === 'night' ? 'light' : 'dark';
   const [isDressed, setIsDressed] = useState(false);
 
   useLayoutEffect(() => {
@@ -22,7 +24,8 @@ export function SchemeSwitch({ children }: PropsWithChildren): ReactNode {
 
   return (
     <>
-      <StatusBar style={scheme === 'night' ? 'light' : 'dark'} />
+      <StatusBar style={barInk} />
+      <NavigationBar style={barInk} />
       {isDressed && children}
     </>
   );

@@ -27,14 +27,14 @@ export function CompassButton(): ReactNode {
 
   function toggle(): void {
     void settings.update({ headingUp: !isHeadingUp });
-    notices.tell(isHeadingUp ? 'North is up' : 'Your heading is up');
+    notices.tell(isHeadingUp ? 'North is up' : 'The map turns with you');
   }
 
   return (
     <Touchable role="switch" aria-label="Heading up" aria-checked={isHeadingUp} onPress={toggle}>
       <BareAnimated.View style={{ transform: [{ rotate }], pointerEvents: 'none' }}>
         <Svg width={size.target} height={size.target} viewBox="0 0 48 48">
-          <Circle cx={24} cy={24} r={24} fill={isHeadingUp ? colors.accent : colors.hairline} />
+          <Circle cx={24} cy={24} r={24} fill={isHeadingUp ? colors.accent : colors.rim} />
           <Circle cx={24} cy={24} r={isHeadingUp ? 21 : 23} fill={colors.card} />
           <Path d={SOUTH_HALF} fill={colors.outline} />
           <Path d={NORTH_HALF} fill={colors.route} />

@@ -8,7 +8,13 @@ import { WAITING_FOR_GPS } from '../../lib/format';
 import { CompassButton } from './CompassButton';
 import { readMapButtons } from './mapButtonStates';
 
-export function MapButtons({ isRow }: { isRow: boolean }): ReactNode {
+interface Props {
+  isRow: boolean;
+  /** Without it, only the way back to the rider is shown. */
+  hasRoomForAll: boolean;
+}
+
+export function MapButtons({ isRow, hasRoomForAll }: Props): ReactNode {
   const { map, settings, notices } = useServices();
   const state = useStoreInView(map.view, ({ tracking }) => readMapButtons(tracking));
   const { canZoomIn, canZoomOut, isWaiting, ...recentre } = state;
@@ -20,19 +26,24 @@ export function MapButtons({ isRow }: { isRow: boolean }): ReactNode {
 
   return (
     <View style={styles.buttons(isRow)}>
-      <CompassButton />
-      <RoundButton
-        icon="add"
-        label="Zoom in"
-        disabled={!canZoomIn}
-        onPress={() => map.steer({ kind: 'zoom', steps: 1 })}
-      />
-      <RoundButton
-        icon="remove"
-        label="Zoom out"
-        disabled={!canZoomOut}
-        onPress={() => map.steer({ kind: 'zoom', steps: -1 })}
-      />
+      {hasRoomForAll && (
+        <>
+          {' '}
+          <CompassButton />
+          <RoundButton
+            icon="add"
+            label="Zoom in"
+            disabled={!canZoomIn}
+            onPress={() => map.steer({ kind: 'zoom', steps: 1 })}
+          />
+          <RoundButton
+            icon="remove"
+            label="Zoom out"
+            disabled={!canZoomOut}
+            onPress={() => map.steer({ kind: 'zoom', steps: -1 })}
+          />
+        </>
+      )}{' '}
       <RoundButton {...recentre} onPress={centreOnRider} />
     </View>
   );

@@ -68,7 +68,7 @@ export function MapLayout(props: Props): ReactNode {
               <BareView style={isShort ? styles.stack : [styles.slot, styles.aboveLogo]}>
                 {hasRoomForChips && props.lowerChips}
               </BareView>
-              <MapButtons isRow={isShort} />
+              <MapButtons isRow={isShort} hasRoomForAll={hasRoomForChips} />
             </BareView>
           )}
         </BareView>

@@ -13,7 +13,8 @@ export function TargetChip({ onPress }: { onPress(poiId: string): void }): React
   const target = useTargetSummary();
   const isSearching = useIsSearching();
   const hasPick = useHasPick();
-  const wouldCoverPick = useIsCramped() && hasPick;
+  const isCramped = useIsCramped();
+  const wouldCoverPick = isCramped && hasPick;
   if (!target || isSearching || wouldCoverPick) return null;
   const { id, name, distance, direction, bearingDeg, spoken } = target;
   return (
@@ -23,8 +24,8 @@ export function TargetChip({ onPress }: { onPress(poiId: string): void }): React
       ) : (
         <Pointer bearingDeg={bearingDeg} size={20} color="navyQuiet" />
       )}
-      <View style={styles.words}>
-        <ThemedText medium color="onFill" numberOfLines={1}>
+      <View style={styles.words(isCramped)}>
+        <ThemedText medium color="onFill" numberOfLines={1} style={styles.name}>
           {name}
         </ThemedText>
         <ThemedText color="onFill" tabular style={styles.way}>
@@ -36,7 +37,12 @@ export function TargetChip({ onPress }: { onPress(poiId: string): void }): React
 }
 
 const styles = StyleSheet.create((theme) => ({
-  // A long name takes a line of its own, and never squeezes the figures.
-  words: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.space.sm },
-  way: { maxWidth: '100%' },
+  // The lines depend on the phone alone, so that the chip keeps its shape as the figures change.
+  words: (isCramped: boolean) => ({
+    flexShrink: 1,
+    flexDirection: isCramped ? 'column' : 'row',
+    columnGap: theme.space.sm,
+  }),
+  name: { flexShrink: 1 },
+  way: { flexShrink: 0 },
 }));

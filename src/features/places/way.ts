@@ -7,6 +7,8 @@ import { withUnit } from '../../lib/format';
 /** The straight line from the rider to a place. */
 export interface Way {
   distance: string;
+  /** "NNE". */
+  point: string;
   /** "NNE 28°". */
   direction: string;
   bearingDeg: number;
@@ -22,6 +24,7 @@ export function wayBetween(from: LatLon, to: LatLon, units: Units, format: Dista
   const spokenPoint = [...point].map((letter) => SPOKEN_POINTS[letter]).join('-');
   return {
     distance: withUnit(distance),
+    point,
     direction: `${point} ${degrees}°`,
     bearingDeg: degrees,
     spoken: `${distance.spoken} ${spokenPoint}`,

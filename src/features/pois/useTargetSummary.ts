@@ -1,9 +1,10 @@
 import { useStoreInView } from '../../hooks/useInView';
+import { useLive } from '../../hooks/useLive';
 import { useServices } from '../../hooks/useServices';
 import { exactDistance } from '../../lib/distances';
 import { DASH, WAITING_FOR_GPS } from '../../lib/format';
 import { useWayTo } from '../places/useWayTo';
-import { type Way } from '../places/way';
+import type { Way } from '../places/way';
 
 interface TargetSummary extends Omit<Way, 'bearingDeg'> {
   id: string;
@@ -13,6 +14,7 @@ interface TargetSummary extends Omit<Way, 'bearingDeg'> {
 
 const NO_WAY = {
   distance: DASH,
+  point: 'No GPS',
   direction: 'No GPS',
   bearingDeg: null,
   spoken: WAITING_FOR_GPS,
@@ -20,7 +22,8 @@ const NO_WAY = {
 
 export function useTargetSummary(): TargetSummary | null {
   const target = useStoreInView(useServices().pois.store, (state) => state.target);
-  const way = useWayTo(target, exactDistance) ?? NO_WAY;
+  const isStale = useLive(({ position }) => position?.isStale);
+  const way = useWayTo(isStale ? null : target, exactDistance) ?? NO_WAY;
   if (!target) return null;
   return {
     ...way,

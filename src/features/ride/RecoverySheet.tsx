@@ -13,7 +13,7 @@ export function RecoverySheet(): ReactNode {
   return (
     <SaveRideSheet
       title="Unfinished ride"
-      message={`Velotrend closed during the ride that began on ${format(startedAt, "EEE d MMM 'at' HH:mm")}. Everything up to then was kept.`}
+      message={`Velotrend closed during the ride that began on ${format(startedAt, "EEE d MMM 'at' HH:mm")}. All that it had recorded is kept.`}
       carryOn={{ label: 'Resume ride', onPress: recorder.resume }}
       suggests="carrying-on"
       onClose={() => setIsPutOff(true)}

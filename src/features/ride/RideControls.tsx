@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useIsCramped } from '../../components/ui/useIsCramped';
+import type { RidePhase } from '../../domain/ride/types';
 import { useLive } from '../../hooks/useLive';
 import { useLocationStatus } from '../../hooks/useLocationStatus';
 import { useServices } from '../../hooks/useServices';
@@ -25,15 +26,23 @@ export function RideControls(): ReactNode {
   const { access } = useLocationStatus();
   const isCramped = useIsCramped();
   const isResting = useSteady(phase, DOUBLE_TAP_MS) !== phase;
-  const [isStopping, setIsStopping] = useState(false);
+  const [phaseAtStop, setPhaseAtStop] = useState<RidePhase | null>(null);
+  const isStopping = phaseAtStop !== null;
   const isSheetSettled = useSteady(isStopping, isStopping ? DOUBLE_TAP_MS : 0);
   const { label, icon, command } = MAIN_CONTROL[phase];
-  const keepRiding = (): void => setIsStopping(false);
+  const closeSheet = (): void => setPhaseAtStop(null);
+
+  function keepRiding(): void {
+    // A save that failed has paused the ride.
+    if (phase !== phaseAtStop) void recorder.resume();
+    closeSheet();
+  }
+
   return (
     <View style={styles.card(isCramped)}>
       <RideStatusLines isCramped={isCramped} />
       {phase !== 'idle' && (
-        <RideButton label="Stop" icon="stop" onPress={() => setIsStopping(true)} />
+        <RideButton label="Stop" icon="stop" onPress={() => setPhaseAtStop(phase)} />
       )}
       <RideButton
         isMain
@@ -49,7 +58,7 @@ export function RideControls(): ReactNode {
           carryOn={{ label: 'Keep riding', onPress: keepRiding }}
           isResting={!isSheetSettled}
           suggests="saving"
-          onClose={keepRiding}
+          onClose={closeSheet}
         />
       )}
     </View>

@@ -25,6 +25,7 @@ export function RideStatusLines({ isCramped }: { isCramped: boolean }): ReactNod
     warning: useRideWarning()?.brief ?? null,
     offRoute: useRouteSummary()?.offRoute ?? null,
     target: useTargetSummary(),
+    isCramped,
   });
   const size = isCramped ? 'caption' : 'label';
   const color = tone === 'warning' ? 'navyWarning' : 'navyQuiet';

@@ -13,7 +13,6 @@ export function WarningBanner(): ReactNode {
     settings: { label: 'Open settings', onPress: locationControl.openSettings },
     restart: { label: 'Try again', onPress: locationControl.reconcile },
     rewrite: { label: 'Try again', onPress: recorder.retryWrite },
-    resume: { label: 'Resume recording', onPress: recorder.resume },
     dismiss: { label: 'Dismiss', onPress: recorder.dismissSilence },
   };
   const { title, advice, remedy } = warning;

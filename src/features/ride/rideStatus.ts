@@ -8,7 +8,8 @@ export interface StatusFacts {
   startedAt: string | null;
   warning: string | null;
   offRoute: string | null;
-  target: { name: string; distance: string; direction: string } | null;
+  target: { name: string; distance: string; direction: string; point: string } | null;
+  isCramped: boolean;
 }
 
 export interface RideStatus {
@@ -31,7 +32,7 @@ export function describeRide(facts: StatusFacts): RideStatus {
   }
   if (offRoute) return { headline, tone: 'warning', line: offRoute };
   if (target) {
-    const figures = `${target.distance} · ${target.direction}`;
+    const figures = `${target.distance} · ${facts.isCramped ? target.point : target.direction}`;
     return { headline, tone: 'target', line: target.name, figures };
   }
   const line = startedAt ? `Since ${formatTimeOfDay(startedAt)}` : 'Tap Start to record a ride';

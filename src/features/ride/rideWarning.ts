@@ -4,18 +4,12 @@ import type { LocationStatus } from '../../services/locationControl';
 import type { LocationAccess } from '../../services/ports/location';
 import type { LiveState } from '../../services/recorder/types';
 
-export type Remedy = 'allow' | 'settings' | 'restart' | 'rewrite' | 'resume' | 'dismiss';
+export type Remedy = 'allow' | 'settings' | 'restart' | 'rewrite' | 'dismiss';
 
 export interface RideWarning extends Wording {
   /** For the one line under the ride's state. */
   brief: string;
   remedy: Remedy | null;
-}
-
-export interface WarningFacts
-  extends LocationStatus, Pick<LiveState, 'isWriteFailing' | 'isRidingWhilePaused' | 'silenceS'> {
-  /** Fixes have been coming for a while, and none is accurate enough to use. */
-  isSignalUnusable: boolean;
 }
 
 const NEEDED = { title: 'Location needed to record', brief: 'Location needed' };
@@ -47,12 +41,16 @@ const ACCESS_WARNINGS: Record<Exclude<LocationAccess, 'granted'>, RideWarning> =
 };
 
 /** The one thing that most needs the rider's attention. */
-export function findWarning(facts: WarningFacts): RideWarning | null {
-  if (facts.isWriteFailing) {
+export function findWarning(
+  live: LiveState,
+  { access, isAsking, isRefused }: LocationStatus,
+): RideWarning | null {
+  if (live.isWriteFailing) {
     return { ...wordingOf('ride-not-written'), brief: 'Not being saved', remedy: 'rewrite' };
   }
-  if (facts.access && facts.access !== 'granted') return ACCESS_WARNINGS[facts.access];
-  if (facts.isRefused) {
+  if (isAsking) return null;
+  if (access && access !== 'granted') return ACCESS_WARNINGS[access];
+  if (isRefused) {
     return {
       title: 'Location would not start',
       advice: 'The phone refused. Keep Velotrend open, and it will go on trying.',
@@ -60,15 +58,15 @@ export function findWarning(facts: WarningFacts): RideWarning | null {
       remedy: 'restart',
     };
   }
-  if (facts.isRidingWhilePaused) {
+  if (live.isRidingWhilePaused) {
     return {
       title: 'You are riding while paused',
-      advice: 'This stretch is not being recorded.',
+      advice: 'Tap Resume to record this stretch.',
       brief: 'You are moving',
-      remedy: 'resume',
+      remedy: null,
     };
   }
-  if (facts.isSignalUnusable) {
+  if (live.isSignalUnusable) {
     return {
       title: 'GPS is too weak to use',
       advice: 'Move to where the phone can see the sky.',
@@ -76,9 +74,9 @@ export function findWarning(facts: WarningFacts): RideWarning | null {
       remedy: null,
     };
   }
-  if (facts.silenceS === null) return null;
+  if (live.silenceS === null) return null;
   return {
-    title: `No position for ${countOf(Math.round(facts.silenceS / 60), 'minute')} in the background`,
+    title: `No position for ${countOf(Math.round(live.silenceS / 60), 'minute')} in the background`,
     advice:
       'Battery saver is the usual cause. Turn it off for rides, or let Velotrend use the battery without limits.',
     brief: 'Gap in the ride',

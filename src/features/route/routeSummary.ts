@@ -38,7 +38,12 @@ export function summariseRoute(name: string, progress: RouteProgress, units: Uni
   const away = roughDistance(awayM, units);
   const spoken = `${name}, ${away.spoken} away`;
   return offRouteM === null
-    ? { ...onRoute, left: `${withUnit(away)} away`, spoken }
+    ? {
+        ...onRoute,
+        left: `${withUnit(away)} away`,
+        leftOnRoute: `Route is ${withUnit(away)} away`,
+        spoken,
+      }
     : {
         ...onRoute,
         offRoute: `Off route by ${away.value}\u00a0${away.unit}`,

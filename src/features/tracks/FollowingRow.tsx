@@ -18,8 +18,8 @@ export function FollowingRow(): ReactNode {
 
   return (
     <Touchable aria-label="Following. Show on map" onPress={showOnMap} style={styles.row}>
-      <Icon name="navigate" size={18} color="falling" />
-      <ThemedText medium color="falling" style={styles.state}>
+      <Icon name="ellipse" size={10} color="route" />
+      <ThemedText medium style={styles.state}>
         Following
       </ThemedText>
       <ThemedText size="label">Show on map</ThemedText>
@@ -35,7 +35,7 @@ const styles = StyleSheet.create((theme) => ({
     gap: theme.space.sm,
     minHeight: theme.size.target,
     paddingHorizontal: theme.space.lg,
-    backgroundColor: theme.colors.fallingTint,
+    backgroundColor: theme.colors.field,
   },
   state: { flex: 1 },
 }));

@@ -26,8 +26,9 @@ export function summariseTrack(track: Track, hasElevation: boolean, units: Units
   const elapsed = { label: 'Elapsed', ...durationOf(ifTimed(track.elapsedTimeS)) };
   const gain = { label: 'Gain', ...heightOf(track.elevGainM) };
   const loss = { label: 'Loss', ...heightOf(track.elevLossM) };
+  const average = { label: 'Avg speed', ...quantityOf('speed', ifTimed(track.avgSpeedMs), units) };
   const pace = [
-    { label: 'Avg speed', ...quantityOf('speed', ifTimed(track.avgSpeedMs), units) },
+    average,
     { label: 'Max speed', ...quantityOf('speed', ifTimed(track.maxSpeedMs), units) },
     { label: 'Moving', ...durationOf(ifTimed(track.movingTimeS)) },
     {
@@ -44,7 +45,7 @@ export function summariseTrack(track: Track, hasElevation: boolean, units: Units
       { label: 'Distance', ...quantityOf('distance', track.distanceM, units) },
       isPlan ? gain : elapsed,
     ],
-    details: isPlan ? [loss, elapsed, ...pace] : [...pace, gain, loss],
+    details: isPlan ? [loss, elapsed, average] : [...pace, gain, loss],
   };
 }
 

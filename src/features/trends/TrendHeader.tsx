@@ -19,6 +19,7 @@ const ARROW_EM = 2.75;
 // Room for the longest wording is kept at all times, so that the chart never jumps as it changes.
 const ONE_ROW_EM = 24;
 const EXPLANATION_EM = 19;
+const LEGEND_EM = 14.5;
 
 export const TrendHeader = memo(function TrendHeader({ measure }: { measure: Measure }): ReactNode {
   const { colors, space } = useUnistyles().theme;
@@ -36,7 +37,7 @@ export const TrendHeader = memo(function TrendHeader({ measure }: { measure: Mea
       accessible
       role="group"
       aria-label={heading.spokenLegend}
-      style={isOneRow ? styles.legendBeside : explanationLines === 1 && styles.line}
+      style={isOneRow ? styles.legendBeside : width >= LEGEND_EM * pt && styles.line}
     >
       <View style={styles.line}>
         <Svg width={1.5 * pt} height={pt} viewBox="0 0 18 12">

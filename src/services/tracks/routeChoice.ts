@@ -38,7 +38,7 @@ export function createRouteChoice({ settings, recorder, notices }: Core): RouteC
         notices.tell(title, 'Choose in Tracks whether to follow it.');
         routeOffer.setState({ trackId: track.id });
       } else {
-        notices.tell(title, 'It is the red line on the map.');
+        notices.tell(title, 'You are following it, as the red line.');
         await follow(track.id);
       }
     },

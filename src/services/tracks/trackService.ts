@@ -1,6 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { createProfileBuilder, type TrackProfile } from '../../domain/chart/trackProfile';
 import { splitBySegment, type RideSums, type Track, type TrackPoint } from '../../domain/track';
+import { Failure } from '../../lib/failures';
 import type { Core } from '../core';
 import { forEachPointPage, samplePoints } from '../db/trackPoints';
 import {
@@ -32,7 +33,7 @@ export interface TrackService extends Importer, Exporter, Omit<RouteChoice, 'wel
   profile(track: Track, signal?: AbortSignal): Promise<TrackProfile>;
   rename(id: string, name: string): Promise<void>;
   remove(id: string): Promise<void>;
-  /** Lets the rider pick a file, imports it, and tells them what came of it. */
+  /** Lets the rider pick a file, imports it and says so. Rejects with the cause of a failure. */
   pickAndImport(): Promise<void>;
 }
 
@@ -76,15 +77,11 @@ export function createTrackService(core: Core): TrackService {
     async pickAndImport() {
       const file = await ports.files
         .pick()
-        .catch((error) => notices.fail(error, 'file-unreadable'));
+        .catch(() => Promise.reject(new Failure('file-unreadable')));
       if (!file) return;
-      try {
-        const outcome = await importer.importFile(file);
-        if (outcome.kind === 'cancelled') notices.tell('Import cancelled', 'Nothing was added.');
-        else await welcome(outcome);
-      } catch (error) {
-        notices.fail(error, 'not-saved');
-      }
+      const outcome = await importer.importFile(file);
+      if (outcome.kind === 'cancelled') notices.tell('Import cancelled', 'Nothing was added.');
+      else await welcome(outcome);
     },
   };
 }

@@ -61,6 +61,12 @@ describe.each([4, 5000])('on a route with points up to %d m apart', (stepM) => {
       expect(rider.progress()).toMatchObject({ leftM: 0, isFinished: true });
     });
 
+    test('is the whole of a loop for a rider who came to its start along its last kilometre', () => {
+      const rider = follow(LOOP);
+      rider.ride('1000,0 0,0 0,400');
+      expect([rider.leftKm(), rider.alerts]).toEqual([9.6, 0]);
+    });
+
     test('is the whole of a loop from a car park on its last stretch', () => {
       const rider = follow(LOOP);
       rider.ride('200,0 15,0');

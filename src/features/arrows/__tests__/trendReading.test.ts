@@ -17,8 +17,8 @@ test.each([
   [8, 'up', '8 m above', ' the last 60\u00a0s'],
   [8, 'flat', '', '8 m above the last 60\u00a0s'],
   [-3, 'up', '', '3 m below the last 60\u00a0s'],
-  [2, 'flat', '', 'Level over the last 60\u00a0s'],
-  [-1, 'up', '', 'Level over the last 60\u00a0s'],
+  [2, 'flat', '', 'Near the 60\u00a0s average'],
+  [-1, 'up', '', 'Near the 60\u00a0s average'],
 ] as const)(
   '%d m off the average is told truly beside an arrow that is %s',
   (aboveM, arrow, lead, rest) => {

@@ -30,6 +30,7 @@ test.each([
   ['with mixed line endings', `Title\r\n${FIRST}\n${SECOND}\r\n`],
   ['with quotes', `"${SEVEN}","294.5","ride-a"\r\n"${EIGHT}","1,130.00","ride-a"\r\n`],
   ['with tabs', `${SEVEN}\t294,5\tride-a\n${EIGHT}\t1 130\tride-a`],
+  ['with each line in one cell', `"${SEVEN},294.5,ride-a"\n"${EIGHT},1130,ride-a"`],
   ['with semicolons and decimal commas', `sep=;\n${SEVEN};294,5;ride-a\n${EIGHT};1.130,0;ride-a`],
   ['with spaces and empty columns', ` ${SEVEN} , 294.5 , ride-a ,,\n${EIGHT},1.13E+03,ride-a,,`],
   [

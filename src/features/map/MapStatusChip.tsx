@@ -5,25 +5,24 @@ import { Chip } from '../../components/ui/Chip';
 import { Icon } from '../../components/ui/Icon';
 import { ThemedText } from '../../components/ui/ThemedText';
 import { useLive } from '../../hooks/useLive';
-import { WAITING_FOR_GPS } from '../../lib/format';
 import { useRideWarning } from '../ride/useRideWarning';
+import { describeMap } from './mapStatus';
 
-/** Says why the map has no dot, and leads to Computer, where the remedy is. */
-export function NoPositionChip(): ReactNode {
+/** Leads to Computer, where the remedy is. */
+export function MapStatusChip(): ReactNode {
   const navigation = useNavigation();
-  const warning = useRideWarning();
-  // An open ride has its warnings on every pane already.
-  const isNeeded = useLive(({ position, phase }) => !position && phase === 'idle');
-  if (!isNeeded) return null;
-  const ink = warning ? 'warning' : 'quiet';
+  const warning = useRideWarning()?.brief;
+  const status = useLive((live) => describeMap(live, warning));
+  if (!status) return null;
+  const ink = status.isWarning ? 'warning' : 'quiet';
   return (
     <Chip
-      fill={warning ? 'warningTint' : 'card'}
+      fill={status.isWarning ? 'warningTint' : 'card'}
       onPress={() => navigation.navigate('Panes', { screen: 'Computer' })}
     >
-      <Icon name={warning ? 'warning' : 'locate'} size={18} color={ink} />
+      <Icon name={status.icon} size={18} color={ink} />
       <ThemedText size="label" medium color={ink} style={styles.words}>
-        {warning?.brief ?? WAITING_FOR_GPS}
+        {status.words}
       </ThemedText>
     </Chip>
   );

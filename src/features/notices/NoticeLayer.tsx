@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -13,7 +13,8 @@ import type { Notice } from '../../services/notices';
 const GLANCE_MS = 2000;
 const READING_MS_PER_LETTER = 50;
 
-export function NoticeToast(): ReactNode {
+/** Shows notices over its children. The next touch clears one, unless it tells of a failure. */
+export function NoticeLayer({ children }: PropsWithChildren): ReactNode {
   const { notices } = useServices();
   const notice = useStore(notices.store, (state) => state.notice);
   const insets = useSafeAreaInsets();
@@ -26,9 +27,17 @@ export function NoticeToast(): ReactNode {
     return () => clearTimeout(timer);
   }, [notice, notices]);
 
+  function noteTouch(): boolean {
+    if (notice?.isFailure === false) notices.dismiss();
+    return false;
+  }
+
   return (
-    <View role="status" style={styles.perch(insets.top)}>
-      {notice && <Toast {...notice} />}
+    <View style={styles.layer} onStartShouldSetResponderCapture={noteTouch}>
+      {children}
+      <View role="status" style={styles.perch(insets.top)}>
+        {notice && <Toast {...notice} />}
+      </View>
     </View>
   );
 }
@@ -55,6 +64,7 @@ function Toast({ title, advice, isFailure }: Notice): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  layer: { flex: 1 },
   perch: (insetTop: number) => ({
     position: 'absolute',
     top: insetTop + theme.space.sm,
