@@ -32,3 +32,19 @@ test('a database from a newer version is refused untouched', async () => {
   expect(screen.getByText('Update Velotrend to open your rides')).toBeVisible();
   expect(phone.disk.export()).toEqual(before);
 });
+
+test('a screen that crashes says so, while the ride goes on recording', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const { ride } = await openApp({
+    MapSurface() {
+      throw new Error('Broken map');
+    },
+  });
+  await tap('Start');
+  await showPane('Map');
+  expect(screen.getByText('This screen stopped working')).toBeVisible();
+  await ride({ seconds: 21, kmh: 18 });
+  await showPane('Computer');
+  expect(screen.getByLabelText('Distance 0.10 kilometres')).toBeVisible();
+  logged.mockRestore();
+});
