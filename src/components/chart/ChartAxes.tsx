@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { BareView } from '../ui/bareViews';
 import { LINE_HEIGHT_EM, PLOT_MARGIN, type ChartFrame, type ChartLayout } from './chartLayout';
 import { ChartText } from './ChartText';
 
@@ -37,18 +38,18 @@ export function ChartAxes({ layout, frame, pausesAt }: Props): ReactNode {
         )}
       </Svg>
       {yTicks.map(({ at, label }) => (
-        <View key={label} style={placed(0, at - lineHeight / 2, plot.left - PLOT_MARGIN)}>
+        <BareView key={label} style={placed(0, at - lineHeight / 2, plot.left - PLOT_MARGIN)}>
           <ChartText pt={frame.fontPt} style={styles.yLabel}>
             {label}
           </ChartText>
-        </View>
+        </BareView>
       ))}
       {xTicks.map(({ label, labelLeft, labelWidth }) => (
-        <View key={label} style={placed(labelLeft, frame.height - lineHeight, labelWidth)}>
+        <BareView key={label} style={placed(labelLeft, frame.height - lineHeight, labelWidth)}>
           <ChartText pt={frame.fontPt} style={styles.xLabel}>
             {label}
           </ChartText>
-        </View>
+        </BareView>
       ))}
     </View>
   );

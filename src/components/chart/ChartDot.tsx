@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { BareView } from '../ui/bareViews';
 
 interface Props {
   x: number;
@@ -12,12 +13,16 @@ interface Props {
 export function ChartDot({ x, y, lineWidth }: Props): ReactNode {
   const size = lineWidth + 9;
   const box = { left: x - size / 2, top: y - size / 2, width: size, height: size };
-  return <View style={[styles.dot, box]} />;
+  return (
+    <BareView style={{ position: 'absolute', ...box }}>
+      <View style={styles.dot} />
+    </BareView>
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({
   dot: {
-    position: 'absolute',
+    flex: 1,
     borderRadius: theme.radius.round,
     borderWidth: 2,
     borderColor: theme.colors.card,

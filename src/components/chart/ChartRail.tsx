@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { BareView } from '../ui/bareViews';
 
 interface Props extends ViewProps {
   x: number;
@@ -11,9 +12,9 @@ interface Props extends ViewProps {
 export function ChartRail({ x, width, style, children, ...rest }: Props): ReactNode {
   return (
     <View style={[styles.rail, style]} {...rest}>
-      <View style={{ flexGrow: x }} />
+      <BareView style={{ flexGrow: x }} />
       {children}
-      <View style={{ flexGrow: width - x }} />
+      <BareView style={{ flexGrow: width - x }} />
     </View>
   );
 }

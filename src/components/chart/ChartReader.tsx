@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
+import { BareView } from '../ui/bareViews';
 import { ChartDot } from './ChartDot';
 import type { ChartData, ChartFrame, ChartLayout } from './chartLayout';
 import { ChartRail } from './ChartRail';
@@ -42,7 +43,9 @@ function Reading({
   const pt = frame.fontPt;
   return (
     <View style={styles.reading}>
-      <View style={[styles.cursor, { left: x - 0.5, height: layout.plot.bottom }]} />
+      <BareView style={{ position: 'absolute', top: 0, left: x - 0.5 }}>
+        <View style={[styles.cursor, { height: layout.plot.bottom }]} />
+      </BareView>
       <ChartDot x={x} y={layout.toY(point.y)} lineWidth={lineWidth} />
       {/* Above the plot, clear of the finger. */}
       <ChartRail x={x} width={frame.width} style={styles.rail}>
@@ -66,7 +69,7 @@ function Reading({
 
 const styles = StyleSheet.create((theme) => ({
   reading: { flex: 1, pointerEvents: 'none' },
-  cursor: { position: 'absolute', width: 1, backgroundColor: theme.colors.text },
+  cursor: { width: 1, backgroundColor: theme.colors.text },
   rail: { position: 'absolute', left: 0, right: 0, bottom: '100%' },
   bubble: {
     flexShrink: 1,

@@ -1,6 +1,7 @@
 import { MAX_TRACK_NAME_LENGTH, tidyName } from '../names';
+import { BELIEVABLE_ALTITUDES_M } from '../ride/gates';
 import type { TrackPoint, Waypoint } from '../track';
-import { ELEVATIONS_M, LATITUDES, LONGITUDES, readEpochMs, readNumber } from './values';
+import { LATITUDES, LONGITUDES, readEpochMs, readNumber } from './values';
 import { createXmlStream, type XmlAttributes } from './xmlStream';
 
 export interface GpxBatch {
@@ -50,7 +51,7 @@ export function createGpxReader(): GpxReader {
   function close(name: string, parent: string | null, text: string): void {
     if (POINT_KINDS.includes(parent)) {
       if (!point) return;
-      if (name === 'ele') point.altM ??= readNumber(text, ELEVATIONS_M);
+      if (name === 'ele') point.altM ??= readNumber(text, BELIEVABLE_ALTITUDES_M);
       else if (name === 'time') point.epochMs ??= readEpochMs(text);
       else if (name === 'name' && parent === 'wpt')
         addWaypoint(point, tidyName(text, MAX_TRACK_NAME_LENGTH));

@@ -3,9 +3,6 @@ import type { Range } from '../numbers';
 export const LATITUDES: Range = { min: -90, max: 90 };
 export const LONGITUDES: Range = { min: -180, max: 180 };
 
-/** Leaves out what programs write for an unknown height, such as −32768 and 1e25. */
-export const ELEVATIONS_M: Range = { min: -1000, max: 20_000 };
-
 /** The years 1 to 9999, which are those that both SQLite and the GPX schema take. */
 const EPOCHS_MS: Range = { min: -62_135_596_800_000, max: 253_402_300_799_999 };
 

@@ -59,7 +59,7 @@ it('carries every point and segment through an export and an import', () => {
   const point = fc.record({
     lat: rounded(90, 1e7),
     lon: rounded(180, 1e7),
-    altM: fc.option(rounded(1000, 100)),
+    altM: fc.option(fc.integer({ min: -500_00, max: 9000_00 }).map((cm) => cm / 100)),
     epochMs: fc.option(fc.integer({ min: 0, max: 4e12 })),
   });
   fc.assert(
