@@ -28,7 +28,6 @@ export function MapButtons({ isRow, hasRoomForAll }: Props): ReactNode {
     <View style={styles.buttons(isRow)}>
       {hasRoomForAll && (
         <>
-          {' '}
           <CompassButton />
           <RoundButton
             icon="add"

@@ -71,6 +71,7 @@ export const TrendHeader = memo(function TrendHeader({ measure }: { measure: Mea
         </View>
         {isOneRow && legend}
       </View>
+      {!isOneRow && legend}
       <View style={{ minHeight: explanationLines * LINE_HEIGHT_EM * pt }}>
         <ChartText pt={pt}>
           <ChartText pt={pt} color={heading.shape ? ARROW_LOOKS[heading.shape].ink : 'text'} medium>
@@ -79,7 +80,6 @@ export const TrendHeader = memo(function TrendHeader({ measure }: { measure: Mea
           {heading.rest}
         </ChartText>
       </View>
-      {!isOneRow && legend}
     </View>
   );
 });
