@@ -71,6 +71,13 @@ module.exports = defineConfig([
         },
       ],
       'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXExpressionContainer > Literal[value=' ']",
+          message: 'A phone rejects text outside a Text, even a space.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         'window',

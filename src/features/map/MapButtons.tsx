@@ -42,7 +42,7 @@ export function MapButtons({ isRow, hasRoomForAll }: Props): ReactNode {
             onPress={() => map.steer({ kind: 'zoom', steps: -1 })}
           />
         </>
-      )}{' '}
+      )}
       <RoundButton {...recentre} onPress={centreOnRider} />
     </View>
   );
