@@ -57,7 +57,7 @@ test('a sideways swipe changes pane, and presses nothing that it began on', asyn
     await page.mouse.up();
   }
   await openApp(page);
-  await swipe(355, 285, 720);
+  await swipe(320, 170, 720);
   await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Map');
   await showPane(page, 'Computer');
   await expect(page.getByText('Ready')).toBeVisible();
