@@ -8,7 +8,7 @@ import { withReleaseServer } from '../browser/releaseServer';
 const FOLDER = path.join(__dirname, '../../docs/screenshots');
 
 /** Lets the map and any animation come to rest. */
-const SETTLE_MS = 900;
+const SETTLE_MS = 1500;
 
 async function snap(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(SETTLE_MS);
