@@ -18,6 +18,8 @@ module.exports = {
   preset: 'jest-expo',
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 60_000,
+  // Each suite loads React Native afresh, and a worker that has grown large is slow to exit.
+  workerIdleMemoryLimit: '600MB',
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [`/node_modules/(?!${COMPILED.join('|')})`],
   setupFiles: [
