@@ -11,5 +11,7 @@ const RUN = /(?=(<([^\s<>/]+) (?:[^<>]*\/>|[^]{0,1000}?<\/\2>)))\1{3,}/g;
  * get the same verdict as all of it, which saves about a quarter of the time of reading.
  */
 export function isWellFormedXml(xml: string): boolean {
+  // A damaged memory card leaves runs of NUL in place of points, and the validator takes them for text.
+  if (xml.includes('\0')) return false;
   return XMLValidator.validate(xml.replace(PLAIN_VALUE, '$1$2.').replace(RUN, '$1$1')) === true;
 }

@@ -103,6 +103,7 @@ describe('a document', () => {
     ['text after the root', `<gpx>${body}</gpx>x`],
     ['a stray end tag', `<gpx>${body}</gpx></gpx>`],
     ['a bare ampersand', `<gpx>${named('A & B')}${body}</gpx>`],
+    ['a block of NUL', `<gpx>${'\0'.repeat(512)}${body}</gpx>`],
     ['crossed tags', `<gpx><a><b></a></b>${body}</gpx>`],
     ['an unquoted attribute', '<gpx><wpt lat=1 lon=2 /></gpx>'],
     [
