@@ -44,10 +44,9 @@ export function MapScreen(): ReactNode {
         menuButton={<RoundButton icon="ellipsis-horizontal" label="Map menu" onPress={openMenu} />}
         targetChip={<TargetChip onPress={openPoi} />}
         lowerChips={
-          <>
-            <MapStatusChip />
+          <MapStatusChip>
             <RouteChip />
-          </>
+          </MapStatusChip>
         }
         cards={
           <>

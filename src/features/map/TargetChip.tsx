@@ -16,7 +16,7 @@ export function TargetChip({ onPress }: { onPress(poiId: string): void }): React
   const isCramped = useIsCramped();
   const wouldCoverPick = isCramped && hasPick;
   if (!target || isSearching || wouldCoverPick) return null;
-  const { id, name, distance, direction, bearingDeg, spoken } = target;
+  const { id, name, figures, bearingDeg, spoken } = target;
   return (
     <Chip fill="navy" aria-label={spoken} onPress={() => onPress(id)}>
       {bearingDeg === null ? (
@@ -29,7 +29,7 @@ export function TargetChip({ onPress }: { onPress(poiId: string): void }): React
           {name}
         </ThemedText>
         <ThemedText color="onFill" tabular style={styles.way}>
-          {distance} · {direction}
+          {figures}
         </ThemedText>
       </View>
     </Chip>

@@ -2,33 +2,28 @@ import { useStoreInView } from '../../hooks/useInView';
 import { useLive } from '../../hooks/useLive';
 import { useServices } from '../../hooks/useServices';
 import { exactDistance } from '../../lib/distances';
-import { DASH, WAITING_FOR_GPS } from '../../lib/format';
+import { WAITING_FOR_GPS } from '../../lib/format';
 import { useWayTo } from '../places/useWayTo';
-import type { Way } from '../places/way';
 
-interface TargetSummary extends Omit<Way, 'bearingDeg'> {
+interface TargetSummary {
   id: string;
   name: string;
+  /** "642 m · NNE 28°", without the degrees when brief. */
+  figures: string;
   bearingDeg: number | null;
+  spoken: string;
 }
 
-const NO_WAY = {
-  distance: DASH,
-  point: 'No GPS',
-  direction: 'No GPS',
-  bearingDeg: null,
-  spoken: WAITING_FOR_GPS,
-};
-
-export function useTargetSummary(): TargetSummary | null {
+export function useTargetSummary({ isBrief = false } = {}): TargetSummary | null {
   const target = useStoreInView(useServices().pois.store, (state) => state.target);
   const isStale = useLive(({ position }) => position?.isStale);
-  const way = useWayTo(isStale ? null : target, exactDistance) ?? NO_WAY;
+  const way = useWayTo(isStale ? null : target, exactDistance);
   if (!target) return null;
   return {
-    ...way,
     id: target.id,
     name: target.name,
-    spoken: `Target ${target.name}, ${way.spoken}`,
+    figures: way ? `${way.distance} · ${isBrief ? way.point : way.direction}` : 'No GPS',
+    bearingDeg: way?.bearingDeg ?? null,
+    spoken: `Target ${target.name}, ${way?.spoken ?? WAITING_FOR_GPS}`,
   };
 }

@@ -24,8 +24,7 @@ export function RideStatusLines({ isCramped }: { isCramped: boolean }): ReactNod
     hasAccess: useLocationStatus().access === 'granted',
     warning: useRideWarning()?.brief ?? null,
     offRoute: useRouteSummary()?.offRoute ?? null,
-    target: useTargetSummary(),
-    isCramped,
+    target: useTargetSummary({ isBrief: isCramped }),
   });
   const size = isCramped ? 'caption' : 'label';
   const color = tone === 'warning' ? 'navyWarning' : 'navyQuiet';

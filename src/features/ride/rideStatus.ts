@@ -8,8 +8,7 @@ export interface StatusFacts {
   startedAt: string | null;
   warning: string | null;
   offRoute: string | null;
-  target: { name: string; distance: string; direction: string; point: string } | null;
-  isCramped: boolean;
+  target: { name: string; figures: string } | null;
 }
 
 export interface RideStatus {
@@ -31,10 +30,7 @@ export function describeRide(facts: StatusFacts): RideStatus {
     return { headline, tone: 'warning', line: 'No GPS signal' };
   }
   if (offRoute) return { headline, tone: 'warning', line: offRoute };
-  if (target) {
-    const figures = `${target.distance} · ${facts.isCramped ? target.point : target.direction}`;
-    return { headline, tone: 'target', line: target.name, figures };
-  }
+  if (target) return { headline, tone: 'target', line: target.name, figures: target.figures };
   const line = startedAt ? `Since ${formatTimeOfDay(startedAt)}` : 'Tap Start to record a ride';
   return { headline, tone: phase === 'recording' ? 'good' : 'quiet', line };
 }
